@@ -1,0 +1,1 @@
+"""A private Dovecot on loopback, for integration tests and benchmarks."""
