@@ -1,0 +1,55 @@
+import { type ReactElement, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { WebView } from 'react-native-webview';
+
+import type { HtmlViewProps } from '../types';
+
+const DOCUMENT_URL = 'about:blank';
+const BRIDGE_SCRIPT = 'window.postToApp = (data) => window.ReactNativeWebView.postMessage(data);';
+
+export function HtmlView({
+  html,
+  injectedScript,
+  height,
+  onMessage,
+  onLinkPress,
+}: HtmlViewProps): ReactElement {
+  const webViewRef = useRef<WebView>(null);
+  const source = useMemo(() => ({ html }), [html]);
+
+  function shouldStartLoad({ url }: { url: string }): boolean {
+    if (url.startsWith(DOCUMENT_URL)) return true;
+    onLinkPress(url);
+    return false;
+  }
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={source}
+      style={[styles.webView, { height }]}
+      containerStyle={styles.container}
+      injectedJavaScript={`${BRIDGE_SCRIPT}\n${injectedScript}\n;true;`}
+      onMessage={(event) => onMessage(event.nativeEvent.data)}
+      // A URL outside the whitelist would open through Linking without reaching the callback.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={shouldStartLoad}
+      onOpenWindow={(event) => onLinkPress(event.nativeEvent.targetUrl)}
+      onContentProcessDidTerminate={() => webViewRef.current?.reload()}
+      // A link preview would load the remote page on a long press.
+      allowsLinkPreview={false}
+      dataDetectorTypes="none"
+      incognito
+      bounces={false}
+      overScrollMode="never"
+      showsVerticalScrollIndicator={false}
+      automaticallyAdjustContentInsets={false}
+      setDisplayZoomControls={false}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 0 },
+  webView: { flex: 0, backgroundColor: 'transparent' },
+});
