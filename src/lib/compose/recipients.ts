@@ -1,0 +1,105 @@
+import { parseOneAddress } from 'email-addresses';
+
+import { RECIPIENT_FIELDS, type Recipient, type Recipients } from './types';
+
+const MAX_EMAIL_LENGTH = 254;
+const MAX_SEGMENT_LENGTH = 1000;
+
+const ATOM = String.raw`[\p{L}\p{N}!#$%&'*+/=?^_\x60{|}~-]+`;
+const LABEL = String.raw`[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}-]*[\p{L}\p{M}\p{N}])?`;
+const EMAIL_PATTERN = new RegExp(`^${ATOM}(?:\\.${ATOM})*@${LABEL}(?:\\.${LABEL})+$`, 'u');
+
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\0]/g;
+const SEPARATOR = /[,;\r\n，；、]/;
+const SEGMENT = /(?:"[^"\r\n]*"|\([^()@\r\n]*\)|[^,;\r\n，；、])+/g;
+const NAME_AND_ADDRESS = /(.*?)([<([]?)\s*([^\s<>()[\]"]+@[^\s<>()[\]"]+)\s*[>)\]]?/g;
+// "Rivera, Sam <sam@…>", as Outlook copies it. A lowercase word is a mistyped address instead.
+const UNQUOTED_SURNAME = /(^|[;\n>,])\s*(\p{Lu}[^,;\n<>@"]*),([^,;\n<>@"]+?) *</gu;
+
+export function isValidEmail(email: string): boolean {
+  return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
+}
+
+export function isSameEmail(first: string, second: string): boolean {
+  return first.toLowerCase() === second.toLowerCase();
+}
+
+export function includesEmail(addresses: { email: string }[], email: string): boolean {
+  return addresses.some((address) => isSameEmail(address.email, email));
+}
+
+/** Keeps the first occurrence of each address, with the first name that any occurrence has. */
+export function deduplicateRecipients(recipients: Recipient[]): Recipient[] {
+  const recipientsByEmail = new Map<string, Recipient>();
+  for (const { name, email } of recipients) {
+    const first = recipientsByEmail.get(email.toLowerCase());
+    recipientsByEmail.set(email.toLowerCase(), {
+      name: first?.name ?? name,
+      email: first?.email ?? email,
+    });
+  }
+  return [...recipientsByEmail.values()];
+}
+
+export function listRecipients(recipients: Recipients): Recipient[] {
+  return RECIPIENT_FIELDS.flatMap((field) => recipients[field]);
+}
+
+export function formatRecipient({ name, email }: Recipient): string {
+  if (!name) return email;
+  return SEPARATOR.test(name) ? `"${name}" <${email}>` : `${name} <${email}>`;
+}
+
+function trimPunctuation(text: string): string {
+  return text.replace(/^[\s"'<:]+|[\s"'>:]+$/g, '');
+}
+
+/** Reads text that is not RFC 5322, such as addresses separated only by spaces. */
+function parseLooseSegment(segment: string): Recipient[] {
+  const recipients: Recipient[] = [];
+  const remainder = segment.replace(
+    NAME_AND_ADDRESS,
+    (match, prefix: string, bracket: string, address: string) => {
+      const name = trimPunctuation(prefix);
+      // In "sam rivera@…" the first word is more likely part of the address than a name.
+      const isMistyped = !bracket && /^\p{Ll}/u.test(name);
+      recipients.push(
+        isMistyped
+          ? { name: null, email: match.trim() }
+          : { name: name || null, email: trimPunctuation(address).replace(/\.$/, '') },
+      );
+      return '';
+    },
+  );
+  const unparsedText = trimPunctuation(remainder).replace(/^\.$/, '');
+  return unparsedText ? [...recipients, { name: null, email: unparsedText }] : recipients;
+}
+
+function parseSegment(segment: string): Recipient[] {
+  const isParsable = segment.includes('<') && segment.length <= MAX_SEGMENT_LENGTH;
+  const mailbox = isParsable ? parseOneAddress({ input: segment, rfc6532: true }) : null;
+  return mailbox?.type === 'mailbox'
+    ? [{ name: mailbox.name || null, email: mailbox.address }]
+    : parseLooseSegment(segment);
+}
+
+/** Parses a typed or pasted list. Text that is no address is kept, as an invalid recipient. */
+export function parseRecipients(text: string): Recipient[] {
+  const cleanText = text
+    .normalize('NFC')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(/[^\S\r\n]+/g, ' ')
+    .replace(/mailto:([^\s?<>,;\]]*)(?:\?[^\s<>,;\]]*)?/gi, '$1')
+    .replace(/ ?[@＠] ?/g, '@')
+    .replace(UNQUOTED_SURNAME, '$1"$2,$3" <');
+  return deduplicateRecipients((cleanText.match(SEGMENT) ?? []).flatMap(parseSegment));
+}
+
+/** True once the text in a recipient field should become chips without a further key press. */
+export function isRecipientInputComplete(text: string): boolean {
+  if (!text.includes('@')) return false;
+  const lastCharacter = text.slice(-1);
+  if (SEPARATOR.test(lastCharacter) || lastCharacter === '>') return true;
+  const validCount = parseRecipients(text).filter(({ email }) => isValidEmail(email)).length;
+  return validCount > 1 || (validCount === 1 && lastCharacter === ' ' && !text.endsWith('. '));
+}
