@@ -1,0 +1,44 @@
+import { asc, eq } from 'drizzle-orm';
+
+import type { MailScope } from '@/lib/mailTypes';
+
+import type { Queryable } from './database';
+import { accounts, aliases, type Account } from './schema/accounts';
+
+/** Returns the accounts in the user's order. */
+export function listAccounts(db: Queryable): Promise<Account[]> {
+  return db.select().from(accounts).orderBy(asc(accounts.order));
+}
+
+export async function findAccount(db: Queryable, accountId: string): Promise<Account | undefined> {
+  const [account] = await db.select().from(accounts).where(eq(accounts.id, accountId));
+  return account;
+}
+
+export async function getAccount(db: Queryable, accountId: string): Promise<Account> {
+  const account = await findAccount(db, accountId);
+  if (!account) throw new Error(`Account ${accountId} does not exist.`);
+  return account;
+}
+
+export async function setAccountFields(
+  db: Queryable,
+  accountId: string,
+  fields: Partial<Account>,
+): Promise<void> {
+  await db.update(accounts).set(fields).where(eq(accounts.id, accountId));
+}
+
+/** The one predicate that lists, counts and Mark all as read share. */
+export function isAccountInScope(account: Account, scope: MailScope): boolean {
+  return scope.kind === 'unified' ? account.includeInUnifiedInbox : account.id === scope.accountId;
+}
+
+/** Returns the address of every account and alias, in lower case. */
+export async function listOwnAddresses(db: Queryable): Promise<Set<string>> {
+  const rows = await db
+    .select({ email: accounts.email })
+    .from(accounts)
+    .union(db.select({ email: aliases.email }).from(aliases));
+  return new Set(rows.map((row) => row.email.toLowerCase()));
+}

@@ -1,0 +1,33 @@
+import { integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import type { MailboxRole } from '@/lib/mailTypes';
+
+import { accounts } from './accounts';
+
+export const mailboxes = sqliteTable(
+  'mailboxes',
+  {
+    id: text().primaryKey(),
+    accountId: text()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    path: text().notNull(),
+    displayName: text().notNull(),
+    parentPath: text(),
+    role: text().$type<MailboxRole>().notNull(),
+    isSelectable: integer({ mode: 'boolean' }).notNull().default(true),
+    /** True if the server has no such mailbox: on POP, or while its creation is pending. */
+    isLocal: integer({ mode: 'boolean' }).notNull().default(false),
+    uidValidity: integer(),
+    cursor: text(),
+    /** All mail since this time is stored. 0 for the whole mailbox; null before the first sync. */
+    syncedSince: integer(),
+    /** Unread messages on the server that are not stored on the phone. */
+    unloadedUnreadCount: integer().notNull().default(0),
+    /** The UID set that the last MARK_ALL_SEEN action changed, kept for its undo. */
+    lastMarkedUids: text({ mode: 'json' }).$type<string[]>(),
+  },
+  (table) => [uniqueIndex('mailboxes_account_path').on(table.accountId, table.path)],
+);
+
+export type Mailbox = typeof mailboxes.$inferSelect;
