@@ -1,0 +1,47 @@
+"""The text of one body part."""
+
+import re
+
+from braid.mime.charsets import decode_text
+from braid.mime.selection import HTML_MIME_TYPE
+from braid.mime.structure import MimePart
+from braid.mime.transfer_encoding import decode_transfer_encoding
+
+_META_CHARSET = re.compile(rb"""<meta[^<>]{0,200}?charset\s*=\s*["']?([\w-]+)""", re.IGNORECASE)
+_META_SEARCH_BYTES = 2048
+_SIGNATURE_SEPARATOR = "-- "
+
+
+def decode_part_text(part: MimePart, encoded_content: bytes) -> str:
+    """Returns the text with LF line endings, and format=flowed paragraphs on one line each."""
+    content = decode_transfer_encoding(encoded_content, part.transfer_encoding)
+    text = decode_text(content, _get_declared_charset(part, content))
+    text = text.replace("\r\n", "\n").replace("\r", "\n")
+    if part.mime_type == "text/plain" and part.parameters.get("format", "").lower() == "flowed":
+        return _join_flowed_lines(text, part.parameters.get("delsp", "").lower() == "yes")
+    return text
+
+
+def _get_declared_charset(part: MimePart, content: bytes) -> str:
+    charset = part.parameters.get("charset", "")
+    if charset or part.mime_type != HTML_MIME_TYPE:
+        return charset
+    meta_charset = _META_CHARSET.search(content, 0, _META_SEARCH_BYTES)
+    return meta_charset[1].decode("ascii") if meta_charset else ""
+
+
+def _join_flowed_lines(text: str, deletes_space: bool) -> str:
+    """Implements RFC 3676 section 4.1."""
+    paragraphs: list[list[str]] = []
+    open_quote_depth = None
+    for line in text.split("\n"):
+        unquoted_line = line.lstrip(">")
+        quote_depth = len(line) - len(unquoted_line)
+        content = unquoted_line.removeprefix(" ")
+        is_separator = content == _SIGNATURE_SEPARATOR
+        if quote_depth != open_quote_depth or is_separator:
+            paragraphs.append([">" * quote_depth + " " if quote_depth else ""])
+        is_flowed = content.endswith(" ") and not is_separator
+        paragraphs[-1].append(content[:-1] if is_flowed and deletes_space else content)
+        open_quote_depth = quote_depth if is_flowed else None
+    return "\n".join(map("".join, paragraphs))

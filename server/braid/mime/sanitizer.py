@@ -1,0 +1,146 @@
+"""Makes the HTML of a message safe to display.
+
+Remote URLs stay in the result. The app's content security policy blocks them until the user asks.
+"""
+
+import re
+from collections import Counter
+from collections.abc import Mapping
+from functools import partial
+from html import escape
+from urllib.parse import unquote
+
+import nh3
+from selectolax.lexbor import LexborHTMLParser
+
+from braid.mime.limits import MAX_HTML_DEPTH, check_depth
+
+_TAGS = (nh3.ALLOWED_TAGS - {"map", "area"}) | {
+    *("address", "big", "font", "main", "section", "style", "tfoot", "picture")
+}
+_TAGS_REMOVED_WITH_CONTENT = {
+    *("script", "title", "template", "iframe", "object", "svg", "math", "select", "textarea", "xml")
+}
+_ATTRIBUTES = {
+    "*": {
+        *("style", "class", "id", "dir", "lang", "title", "role", "hidden", "aria-hidden"),
+        *("align", "valign", "width", "height", "bgcolor", "background", "border", "color"),
+    },
+    "a": {"href", "name"},
+    "img": {"src", "alt", "hspace", "vspace"},
+    "font": {"face", "size"},
+    "table": {"cellpadding", "cellspacing"},
+    "td": {"colspan", "rowspan", "nowrap"},
+    "th": {"colspan", "rowspan", "nowrap", "scope"},
+    "col": {"span"},
+    "ol": {"start", "type"},
+    "ul": {"type"},
+    "li": {"value"},
+    "blockquote": {"type"},
+    "style": {"media"},
+}
+_LINK_SCHEMES = {"http", "https", "mailto", "tel"}
+_IMAGE_SCHEMES = {"http", "https", "cid", "data"}
+
+_TAG = re.compile(r"<(/?)([a-zA-Z][^\s/<>]*)")
+# Void elements, and elements that the next one closes.
+_NON_NESTING_TAGS = {
+    *("br", "img", "hr", "meta", "link", "input", "col", "area", "wbr"),
+    *("p", "li", "dt", "dd", "tr", "td", "th", "option"),
+}
+_CSS_CID_URL = re.compile(r"""url\(\s*["']?cid:([^"')\s]+)["']?\s*\)""", re.IGNORECASE)
+_CID_URL = re.compile(r"""cid:([^"'()<>\s]+)""", re.IGNORECASE)
+_REMOTE_URL = re.compile(
+    r"""(?:\s(?:src|background)="|url\(\s*(?:["']|&quot;)?|@import\s*["'])\s*(?:https?:)?//""",
+    re.IGNORECASE,
+)
+
+
+def sanitize_html(html: str, image_urls: Mapping[str, str] | None = None) -> str:
+    """Returns a fragment without scripts, forms, frames or event handlers.
+
+    `image_urls` maps each normalized Content-ID to the data: URL that replaces its cid: URL.
+    Raises MIME_DEPTH_EXCEEDED for markup that is nested too deeply.
+    """
+    check_html_depth(html)
+    return nh3.clean(
+        _convert_to_fragment(html),
+        tags=_TAGS,
+        clean_content_tags=_TAGS_REMOVED_WITH_CONTENT,
+        attributes=_ATTRIBUTES,
+        attribute_filter=partial(_filter_attribute, image_urls or {}),
+        url_schemes=_LINK_SCHEMES | _IMAGE_SCHEMES,
+    )
+
+
+def has_remote_content(sanitized_html: str) -> bool:
+    return _REMOTE_URL.search(sanitized_html) is not None
+
+
+def normalize_content_id(content_id: str) -> str:
+    return unquote(content_id).lower()
+
+
+def list_content_id_references(html: str) -> list[str]:
+    """Returns the normalized Content-ID of every cid: URL, with repeats."""
+    return [normalize_content_id(content_id) for content_id in _CID_URL.findall(html)]
+
+
+def check_html_depth(html: str) -> None:
+    """Estimates the depth from the tags, because parsing takes time quadratic in the depth."""
+    open_counts: Counter[str] = Counter()
+    depth = 0
+    for tag in _TAG.finditer(html):
+        name = tag[2].lower()
+        if name in _NON_NESTING_TAGS or (tag[1] and not open_counts[name]):
+            continue
+        depth_change = -1 if tag[1] else 1
+        open_counts[name] += depth_change
+        depth += depth_change
+        check_depth("HTML depth", depth, MAX_HTML_DEPTH)
+
+
+def _convert_to_fragment(html: str) -> str:
+    """Keeps the head's style sheets and the body's attributes, which nh3 would drop."""
+    document = LexborHTMLParser(html)
+    if document.head is None or document.body is None:
+        return ""
+    style_sheets = "".join(style.html or "" for style in document.head.css("style"))
+    attributes = {name: value or "" for name, value in document.body.attributes.items()}
+    declarations = [
+        f"{css_property}:{attributes[name]};"
+        for name, css_property in (("bgcolor", "background-color"), ("text", "color"))
+        if attributes.get(name)
+    ]
+    attributes["style"] = "".join(declarations) + attributes.get("style", "")
+    attribute_html = "".join(
+        f' {name}="{escape(attributes[name])}"'
+        for name in ("style", "class", "id", "dir")
+        if attributes.get(name)
+    )
+    content = document.body.inner_html or ""
+    return style_sheets + (f"<div{attribute_html}>{content}</div>" if attribute_html else content)
+
+
+def _filter_attribute(
+    image_urls: Mapping[str, str], _tag: str, name: str, value: str
+) -> str | None:
+    if name == "style":
+        return _CSS_CID_URL.sub(
+            lambda url: f"url({image_urls.get(normalize_content_id(url[1]), '')})", value
+        )
+    if name not in ("href", "src", "background"):
+        return value
+
+    url = value.strip()
+    if url.startswith("//"):
+        url = f"https:{url}"
+    scheme, colon, rest = url.partition(":")
+    scheme = scheme.lower() if colon else ""
+    if name == "href":
+        return url if scheme in _LINK_SCHEMES or url.startswith("#") else None
+    if scheme == "cid":
+        return image_urls.get(normalize_content_id(rest))
+    if scheme == "data":
+        return url if rest.lower().startswith("image/") else None
+    return url if scheme in _IMAGE_SCHEMES else None
