@@ -55,6 +55,38 @@ CREATE TABLE `contacts` (
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`account_id` text NOT NULL,
+	`mode` text NOT NULL,
+	`sender` text NOT NULL,
+	`to` text NOT NULL,
+	`cc` text NOT NULL,
+	`bcc` text NOT NULL,
+	`subject` text NOT NULL,
+	`body` text NOT NULL,
+	`signature` text NOT NULL,
+	`attachments` text NOT NULL,
+	`reply_to_message_id` text,
+	`in_reply_to` text,
+	`references` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	`save_state` text NOT NULL,
+	`server_message_id` text,
+	`state` text NOT NULL,
+	`submission` text,
+	`next_attempt_at` integer DEFAULT 0 NOT NULL,
+	`attempt_count` integer DEFAULT 0 NOT NULL,
+	`unconfirmed_since` integer,
+	`error` text,
+	`result` text,
+	`quote` text,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`reply_to_message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`server_message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `drafts_state` ON `drafts` (`state`);--> statement-breakpoint
 CREATE TABLE `mailboxes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`account_id` text NOT NULL,
