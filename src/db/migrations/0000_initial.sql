@@ -37,6 +37,17 @@ CREATE TABLE `aliases` (
 );
 --> statement-breakpoint
 CREATE INDEX `aliases_account` ON `aliases` (`account_id`);--> statement-breakpoint
+CREATE TABLE `brand_logos` (
+	`domain` text PRIMARY KEY NOT NULL,
+	`path` text,
+	`expires_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `chosen_photos` (
+	`email` text PRIMARY KEY NOT NULL,
+	`path` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `contact_sources` (
 	`account_id` text NOT NULL,
 	`message_key` text NOT NULL,
