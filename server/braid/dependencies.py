@@ -1,9 +1,9 @@
 """Everything through which the gateway reaches the outside world."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
-import httpx
+import httpx2
 from sqlalchemy import Engine
 
 from braid.clock import Clock, get_current_time
@@ -24,6 +24,6 @@ class Dependencies:
     https_fetcher: HttpsFetcher
     # Keyed by OAuthServer.id.
     oauth_client_ids: Mapping[str, str]
-    # Carries requests to token endpoints. None selects httpx's default transport.
-    oauth_transport: httpx.AsyncBaseTransport | None = None
+    # Carries requests to the token endpoints in `providers`.
+    oauth_transport: httpx2.AsyncBaseTransport = field(default_factory=httpx2.AsyncHTTPTransport)
     clock: Clock = get_current_time

@@ -31,6 +31,7 @@ class ErrorCode(StrEnum):
     SEND_OUTCOME_UNKNOWN = "send_outcome_unknown"
     INVALID_REQUEST = "invalid_request"
     SERVICE_UNAVAILABLE = "service_unavailable"
+    INTERNAL_ERROR = "internal_error"
 
 
 class ErrorResponse(ApiModel):

@@ -2,7 +2,7 @@
 
 from typing import Annotated
 
-from limits import parse_many
+from limits import parse
 from pydantic import AfterValidator, BeforeValidator, Field, FilePath, IPvAnyNetwork, SecretStr
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
@@ -12,7 +12,7 @@ def _split_commas(value: object) -> object:
 
 
 def _validate_rate_limit(value: str) -> str:
-    parse_many(value)
+    parse(value)
     return value
 
 

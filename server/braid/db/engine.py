@@ -32,3 +32,12 @@ def open_session(engine: Engine) -> Iterator[Session]:
             yield session
     except (OperationalError, InterfaceError, PoolTimeoutError) as error:
         raise GatewayError(ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL is unavailable.") from error
+
+
+def is_database_available(engine: Engine) -> bool:
+    try:
+        with open_session(engine) as session:
+            session.connection()
+    except GatewayError:
+        return False
+    return True

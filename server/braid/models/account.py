@@ -33,6 +33,11 @@ class MailAccount(ApiModel):
         description="The password or the OAuth access token.",
     )
 
+    @property
+    def normalized_username(self) -> str:
+        """For rate limits: servers accept a username in any letter case."""
+        return self.username.strip().lower()
+
 
 class Capabilities(ApiModel):
     has_server_mailboxes: bool = Field(description="False for POP: only INBOX is on the server.")

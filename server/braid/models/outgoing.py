@@ -10,6 +10,8 @@ from braid.models.base import ApiModel, MailboxPath, ProtocolText
 MAX_RECIPIENTS_PER_FIELD = 500
 MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024
 
+SentCopyState = Literal["appended", "saved_by_provider", "not_stored"]
+
 MessageId = Annotated[str, StringConstraints(pattern=r"^[^\s<>\x00]+$", max_length=900)]
 
 
@@ -53,7 +55,7 @@ class AppendResponse(ApiModel):
 
 class SendResponse(ApiModel):
     refused_recipients: list[str] = Field(description="The other recipients were accepted.")
-    sent_copy: Literal["appended", "saved_by_provider", "not_stored"] = Field(
+    sent_copy: SentCopyState = Field(
         description="After not_stored, an IMAP caller stores the copy with POST /mail/append."
     )
 

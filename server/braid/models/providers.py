@@ -39,6 +39,7 @@ class ProvidersResponse(ApiModel):
 
 class DiscoveredServers(ApiModel):
     source: DiscoverySource = Field(description="mx and srv come from unauthenticated DNS.")
+    provider_id: str | None = None
     imap: ServerSettings | None
     pop: ServerSettings | None
     smtp: ServerSettings | None

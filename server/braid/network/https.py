@@ -10,7 +10,7 @@ from contextlib import closing, contextmanager, suppress
 from dataclasses import dataclass
 from typing import Protocol
 
-import httpx
+import httpx2
 
 from braid.errors import ErrorCode, GatewayError
 from braid.network.errors import translate_network_errors
@@ -51,10 +51,10 @@ def _enforce_deadline(connection: socket.socket, deadline: float) -> Iterator[No
             raise TimeoutError
 
 
-def _parse_https_url(url: str, base_url: httpx.URL | None = None) -> httpx.URL:
+def _parse_https_url(url: str, base_url: httpx2.URL | None = None) -> httpx2.URL:
     try:
-        parsed_url = base_url.join(url) if base_url else httpx.URL(url)
-    except (httpx.InvalidURL, ValueError) as error:
+        parsed_url = base_url.join(url) if base_url else httpx2.URL(url)
+    except (httpx2.InvalidURL, ValueError) as error:
         raise GatewayError(ErrorCode.HOST_NOT_ALLOWED, "The URL is malformed.") from error
     if parsed_url.scheme != "https" or parsed_url.port not in (None, HTTPS_PORT):
         raise GatewayError(ErrorCode.HOST_NOT_ALLOWED, "The URL must use HTTPS on port 443.")
@@ -79,13 +79,13 @@ class GuardedHttpsFetcher:
         current_url = _parse_https_url(url)
         for _ in range(MAX_REDIRECTS + 1):
             response = self._send_request(current_url, max_bytes, deadline)
-            if httpx.codes.is_redirect(response.status) and response.location:
+            if httpx2.codes.is_redirect(response.status) and response.location:
                 current_url = _parse_https_url(response.location, current_url)
             else:
                 return _get_document(response, max_bytes)
         return None
 
-    def _send_request(self, url: httpx.URL, max_bytes: int, deadline: float) -> _HttpResponse:
+    def _send_request(self, url: httpx2.URL, max_bytes: int, deadline: float) -> _HttpResponse:
         host = url.raw_host.decode("ascii")
         timeout = max(deadline - time.monotonic(), 0.001)
         with (
@@ -107,7 +107,7 @@ class GuardedHttpsFetcher:
 
 
 def _get_document(response: _HttpResponse, max_bytes: int) -> bytes | None:
-    if response.status == 429 or httpx.codes.is_server_error(response.status):
+    if response.status == 429 or httpx2.codes.is_server_error(response.status):
         raise GatewayError(ErrorCode.HOST_UNREACHABLE, f"HTTP status {response.status}.")
     if len(response.body) > max_bytes:
         raise GatewayError(ErrorCode.SIZE_LIMIT_EXCEEDED, f"The body exceeds {max_bytes} bytes.")

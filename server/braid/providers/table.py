@@ -51,12 +51,19 @@ class ProviderTable:
     def __iter__(self) -> Iterator[Provider]:
         return iter(self._providers)
 
+    def find_by_id(self, provider_id: str | None) -> Provider | None:
+        return next((provider for provider in self if provider.id == provider_id), None)
+
     def find_by_host(self, host: str) -> Provider | None:
         """Finds the provider that runs the IMAP, POP or SMTP server `host`."""
-        normalized_host = host.lower().removesuffix(".")
+        return self.find_by_hosts(host)
+
+    def find_by_hosts(self, *hosts: str) -> Provider | None:
+        """Finds the provider that runs all of the servers `hosts`."""
+        normalized_hosts = {host.lower().removesuffix(".") for host in hosts}
         for provider in self:
             servers = filter(None, (provider.imap, provider.pop, provider.smtp))
-            if any(server.host == normalized_host for server in servers):
+            if normalized_hosts <= {server.host for server in servers}:
                 return provider
         return None
 
