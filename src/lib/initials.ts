@@ -44,7 +44,7 @@ export function getColorSeed(address: NamedAddress): number {
 }
 
 /** Returns the words that name the person or company, given name first. */
-function getNameWords({ name, email }: NamedAddress): string[] {
+export function getNameWords({ name, email }: NamedAddress): string[] {
   const displayName = name?.trim() ?? '';
   if (AUTOMATED_LOCAL_PART.exec(displayName)?.[0] === displayName) return parseEmail(email);
   if (/^\S+@\S+\.\S+$/.test(displayName)) return parseEmail(displayName);

@@ -22,32 +22,32 @@ describe('resolveAvatar', () => {
     ['logo', { logos }],
     ['initials', {}],
   ])('picks %s when no earlier source has a picture', (expected, sources) => {
-    expect(resolveAvatar(sender, false, createSources(sources)).kind).toBe(expected);
+    expect(resolveAvatar(sender, createSources(sources)).kind).toBe(expected);
   });
 
   it('shows no cached photo or logo for a message that fails DMARC', () => {
     const sources = createSources({ chosenPhotos, contactPhotos, logos });
 
-    expect(resolveAvatar({ ...sender, dmarc: 'fail' }, false, sources)).toEqual({
+    expect(resolveAvatar({ ...sender, dmarc: 'fail' }, sources)).toEqual({
       kind: 'forged',
       uri: null,
     });
   });
 
   it.each(['none', undefined] as const)('shows no cached logo when dmarc is %s', (dmarc) => {
-    expect(resolveAvatar({ ...sender, dmarc }, false, createSources({ logos })).kind).toBe(
-      'initials',
-    );
+    expect(resolveAvatar({ ...sender, dmarc }, createSources({ logos })).kind).toBe('initials');
   });
 
   it('shows no cached logo in Spam', () => {
-    expect(resolveAvatar(sender, true, createSources({ logos })).kind).toBe('initials');
+    expect(resolveAvatar({ ...sender, isSpam: true }, createSources({ logos })).kind).toBe(
+      'initials',
+    );
   });
 
   it('matches a photo in any letter case', () => {
     const person = { email: 'Hello@Fernbank.TEST' };
 
-    expect(resolveAvatar(person, false, createSources({ contactPhotos })).uri).toBe('contact.jpg');
+    expect(resolveAvatar(person, createSources({ contactPhotos })).uri).toBe('contact.jpg');
   });
 
   it.each(['hello@fernbank.test.example', 'hello2@fernbank.test', 'hello@other.test'])(
@@ -55,7 +55,7 @@ describe('resolveAvatar', () => {
     (email) => {
       const sources = createSources({ contactPhotos });
 
-      expect(resolveAvatar({ ...sender, email }, false, sources).kind).toBe('initials');
+      expect(resolveAvatar({ ...sender, email }, sources).kind).toBe('initials');
     },
   );
 
@@ -63,6 +63,6 @@ describe('resolveAvatar', () => {
     const brokenUris = new Set(['chosen.jpg']);
     const sources = createSources({ chosenPhotos, contactPhotos, brokenUris });
 
-    expect(resolveAvatar(sender, false, sources).uri).toBe('contact.jpg');
+    expect(resolveAvatar(sender, sources).uri).toBe('contact.jpg');
   });
 });

@@ -1,8 +1,12 @@
+import type { DmarcResult } from './mailTypes';
+
 export interface AvatarPerson {
   name?: string | null;
   email: string;
   /** The provider's result for the message that this person sent. Absent for a recipient. */
-  dmarc?: 'pass' | 'fail' | 'none';
+  dmarc?: DmarcResult;
+  /** True if that message is in Spam. */
+  isSpam?: boolean;
 }
 
 /** Image URIs. Photos are keyed by lower-case address, logos by lower-case domain. */
@@ -21,15 +25,11 @@ export type ResolvedAvatar =
 export type AvatarKind = ResolvedAvatar['kind'];
 
 /** Picks the picture for one message's sender, or for a recipient. */
-export function resolveAvatar(
-  person: AvatarPerson,
-  isSpam: boolean,
-  sources: AvatarSources,
-): ResolvedAvatar {
+export function resolveAvatar(person: AvatarPerson, sources: AvatarSources): ResolvedAvatar {
   if (person.dmarc === 'fail') return { kind: 'forged', uri: null };
 
   const photoKey = getPhotoKey(person.email);
-  const logoDomain = getLogoDomain(person, isSpam);
+  const logoDomain = getLogoDomain(person);
   const candidates = [
     ['chosenPhoto', sources.chosenPhotos.get(photoKey)],
     ['contactPhoto', sources.contactPhotos.get(photoKey)],
@@ -45,16 +45,11 @@ export function getPhotoKey(email: string): string {
   return email.trim().toLowerCase();
 }
 
-/** The key of an account's own picture among the chosen photos. It is never a valid address. */
-export function getAccountPhotoKey(accountId: string): string {
-  return `account:${accountId}`;
-}
-
 export function getEmailDomain(email: string): string {
   return getPhotoKey(email.slice(email.lastIndexOf('@') + 1));
 }
 
 /** Returns the domain whose logo this message may show, or null if it may show none. */
-export function getLogoDomain(person: AvatarPerson, isSpam: boolean): string | null {
-  return person.dmarc === 'pass' && !isSpam ? getEmailDomain(person.email) : null;
+export function getLogoDomain(person: AvatarPerson): string | null {
+  return person.dmarc === 'pass' && !person.isSpam ? getEmailDomain(person.email) : null;
 }

@@ -7,6 +7,7 @@ from starlette.requests import HTTPConnection
 
 from braid.concurrency import ConcurrencyLimiter
 from braid.dependencies import Dependencies
+from braid.logos.lookup import create_logo_lookup
 from braid.settings import Settings
 from braid.throttling.login_throttle import LoginThrottle
 from braid.throttling.rate_limiter import RateLimiter
@@ -19,6 +20,7 @@ class Context:
         self.concurrency_limiter = ConcurrencyLimiter(settings.mail_timeout_seconds)
         self.rate_limiter = RateLimiter(settings, dependencies.clock)
         self.login_throttle = LoginThrottle(settings, self.rate_limiter)
+        self.logo_lookup = create_logo_lookup(settings, dependencies)
 
 
 async def get_context(connection: HTTPConnection) -> Context:

@@ -2,7 +2,7 @@
 
 from fastapi import APIRouter
 
-from braid.api import health, mail, oauth, outgoing, providers
+from braid.api import health, logos, mail, oauth, outgoing, providers
 from braid.errors import ErrorResponse
 
 router = APIRouter(responses={"default": {"model": ErrorResponse, "description": "A typed error"}})
@@ -10,4 +10,5 @@ router.include_router(mail.router)
 router.include_router(outgoing.router)
 router.include_router(providers.router)
 router.include_router(oauth.router)
+router.include_router(logos.router)
 router.include_router(health.router)

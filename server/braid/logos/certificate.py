@@ -1,0 +1,78 @@
+"""Validation of mark certificates (VMC and CMC)."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+
+from cryptography import x509
+from cryptography.x509.verification import (
+    Criticality,
+    ExtensionPolicy,
+    Policy,
+    PolicyBuilder,
+    Store,
+    VerificationError,
+)
+
+from braid.logos.errors import LogoRejectedError
+
+BIMI_KEY_USAGE_OID = x509.ObjectIdentifier("1.3.6.1.5.5.7.3.31")
+MAX_CHAIN_DEPTH = 4
+
+
+def verify_mark_certificate(
+    chain_pem: bytes, roots: Sequence[x509.Certificate], domains: Collection[str], now: datetime
+) -> x509.Certificate:
+    """Return the first certificate of `chain_pem` if it certifies a mark for one of `domains`."""
+    verifier = (
+        PolicyBuilder()
+        .store(Store(list(roots)))
+        .time(now)
+        .max_chain_depth(MAX_CHAIN_DEPTH)
+        .extension_policies(ca_policy=_build_ca_policy(), ee_policy=_build_leaf_policy())
+        .build_client_verifier()
+    )
+    try:
+        leaf, *intermediates = x509.load_pem_x509_certificates(chain_pem)
+        subjects = verifier.verify(leaf, intermediates).subjects or []
+    except (ValueError, x509.InvalidVersion, VerificationError) as error:
+        raise LogoRejectedError(f"The certificate chain is invalid: {error}") from error
+
+    certified_domains = {
+        subject.value.lower().removeprefix("default._bimi.")
+        for subject in subjects
+        if isinstance(subject, x509.DNSName)
+    }
+    if certified_domains.isdisjoint(domains):
+        raise LogoRejectedError("The certificate names another domain.")
+    return leaf
+
+
+def _build_ca_policy() -> ExtensionPolicy:
+    return (
+        ExtensionPolicy.permit_all()
+        .require_present(x509.BasicConstraints, Criticality.AGNOSTIC, None)
+        .require_present(x509.KeyUsage, Criticality.AGNOSTIC, _check_signing_usage)
+        .may_be_present(x509.ExtendedKeyUsage, Criticality.AGNOSTIC, _check_bimi_usage)
+    )
+
+
+def _build_leaf_policy() -> ExtensionPolicy:
+    return (
+        ExtensionPolicy.permit_all()
+        .require_present(x509.SubjectAlternativeName, Criticality.AGNOSTIC, None)
+        .require_present(x509.ExtendedKeyUsage, Criticality.AGNOSTIC, _check_bimi_usage)
+    )
+
+
+def _check_bimi_usage(
+    _policy: Policy, _certificate: x509.Certificate, usages: x509.ExtendedKeyUsage | None
+) -> None:
+    if usages is not None and BIMI_KEY_USAGE_OID not in usages:
+        raise ValueError("The extended key usage excludes BIMI.")
+
+
+def _check_signing_usage(
+    _policy: Policy, _certificate: x509.Certificate, usage: x509.KeyUsage
+) -> None:
+    if not usage.key_cert_sign:
+        raise ValueError("The issuer's key usage excludes certificate signing.")

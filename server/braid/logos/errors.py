@@ -1,0 +1,2 @@
+class LogoRejectedError(Exception):
+    """The domain has no logo that may be shown. The message names the check that failed."""

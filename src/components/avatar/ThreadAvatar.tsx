@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSettings } from '@/hooks/useSettings';
+import type { AvatarPerson } from '@/lib/resolveAvatar';
+import { radius, useTheme } from '@/theme';
+
+import { Avatar, ROW_AVATAR_SIZE } from './Avatar';
+
+interface ThreadAvatarProps {
+  /** Newest first. The user is drawn only if nobody else took part. */
+  people: (AvatarPerson & { isSelf?: boolean })[];
+  size?: number;
+  /** The colour behind the row, which separates the two pictures. */
+  ringColor?: string;
+}
+
+const PAIR_SIZE_RATIO = 0.68;
+const RING_WIDTH = 2;
+const NOBODY: AvatarPerson = { email: '' };
+
+/** One picture, or two that overlap with the newest in front. */
+export function ThreadAvatar({
+  people,
+  size = ROW_AVATAR_SIZE,
+  ringColor,
+}: ThreadAvatarProps): ReactElement | null {
+  const { colors } = useTheme();
+  const { showAvatars } = useSettings();
+  if (!showAvatars) return null;
+
+  const [newest = people[0] ?? NOBODY, previous] = people.filter((person) => !person.isSelf);
+  if (previous === undefined) return <PersonAvatar person={newest} size={size} />;
+
+  const pairSize = Math.round(size * PAIR_SIZE_RATIO);
+  return (
+    <View testID="avatar-pair" style={{ width: size, height: size }}>
+      <PersonAvatar person={previous} size={pairSize} />
+      <View style={[styles.front, { backgroundColor: ringColor ?? colors.background }]}>
+        <PersonAvatar person={newest} size={pairSize} />
+      </View>
+    </View>
+  );
+}
+
+function PersonAvatar({ person, size }: { person: AvatarPerson; size: number }): ReactElement {
+  return <Avatar address={person} dmarc={person.dmarc} isSpam={person.isSpam} size={size} />;
+}
+
+const styles = StyleSheet.create({
+  front: {
+    position: 'absolute',
+    right: -RING_WIDTH,
+    bottom: -RING_WIDTH,
+    padding: RING_WIDTH,
+    borderRadius: radius.full,
+  },
+});
