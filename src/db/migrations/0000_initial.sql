@@ -217,6 +217,23 @@ CREATE TABLE `pending_actions` (
 );
 --> statement-breakpoint
 CREATE INDEX `pending_actions_account` ON `pending_actions` (`account_id`);--> statement-breakpoint
+CREATE TABLE `attachment_files` (
+	`attachment_id` text PRIMARY KEY NOT NULL,
+	`account_id` text NOT NULL,
+	`directory` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`last_used_at` integer NOT NULL,
+	`is_evictable` integer NOT NULL,
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `remote_image_senders` (
+	`account_id` text NOT NULL,
+	`email` text NOT NULL,
+	PRIMARY KEY(`account_id`, `email`),
+	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`fetch_interval_min` integer NOT NULL,
