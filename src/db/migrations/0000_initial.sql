@@ -111,6 +111,7 @@ CREATE TABLE `mailboxes` (
 	`cursor` text,
 	`synced_since` integer,
 	`unloaded_unread_count` integer DEFAULT 0 NOT NULL,
+	`search_progress` text,
 	`last_marked_uids` text,
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -258,7 +259,7 @@ CREATE TABLE `thread_list_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `thread_list_entries_order` ON `thread_list_entries` (`account_id`,`list_key`,`sort_date`,`thread_id`);--> statement-breakpoint
-CREATE INDEX `thread_list_entries_unread` ON `thread_list_entries` (`account_id`,`list_key`,`thread_id`) WHERE is_unread = 1;--> statement-breakpoint
+CREATE INDEX `thread_list_entries_unread` ON `thread_list_entries` (`account_id`,`list_key`,`duplicate_key`,`thread_id`) WHERE is_unread = 1;--> statement-breakpoint
 CREATE INDEX `thread_list_entries_duplicate` ON `thread_list_entries` (`duplicate_key`,`list_key`,`account_id`) WHERE duplicate_key is not null;--> statement-breakpoint
 CREATE TABLE `thread_references` (
 	`account_id` text NOT NULL,
