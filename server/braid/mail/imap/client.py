@@ -1,0 +1,127 @@
+"""IMAPClient over a MailStream. The only module that uses protected members of the libraries."""
+
+import imaplib
+import logging
+from collections.abc import Sequence
+from typing import Any
+
+from imapclient import IMAPClient
+from imapclient.imap_utf7 import decode as decode_utf7
+from imapclient.imap_utf7 import encode as encode_utf7
+
+from braid.mail.stream import MailStream
+
+# Below WARNING, IMAPClient logs user names, search terms and appended messages.
+logging.getLogger("imapclient").setLevel(logging.ERROR)
+
+# Commands in flight must fit the socket buffers, or both sides could block on writing.
+PIPELINE_WINDOW_BYTES = 32 * 1024
+
+# A line, or a line that ends in a literal together with that literal.
+ResponseRecord = bytes | tuple[bytes, bytes]
+
+
+def quote_string(text: str) -> str:
+    escaped_text = text.replace("\\", "\\\\").replace('"', '\\"')
+    return f'"{escaped_text}"'
+
+
+def quote_mailbox(path: str) -> str:
+    return quote_string(encode_utf7(path).decode("ascii"))
+
+
+def decode_mailbox(name: bytes | int) -> str:
+    # The parser returns an unquoted name that consists of digits as a number.
+    if isinstance(name, int):
+        return str(name)
+    try:
+        return str(decode_utf7(name))
+    except UnicodeDecodeError:
+        # One name that is not modified UTF-7, such as "R&D", must not fail the whole listing.
+        return name.decode("utf-8", "replace")
+
+
+class _StreamImap(imaplib.IMAP4):
+    def __init__(self, stream: MailStream) -> None:
+        self._stream = stream
+        super().__init__(stream.host)
+
+    def open(self, host: str = "", port: int = 0, timeout: float | None = None) -> None:
+        self.sock = self._stream.socket
+
+    def read(self, size: int) -> bytes:
+        return self._stream.read(size)
+
+    def readline(self) -> bytes:
+        return self._stream.read_line()
+
+    def send(self, data: Any) -> None:  # imaplib declares a buffer and always passes bytes.
+        self._stream.send(data)
+
+    def shutdown(self) -> None:
+        self._stream.close()
+
+    def _get_capabilities(self) -> None:
+        """Saves a round trip when the greeting lists the capabilities."""
+        _, lines = self.response("CAPABILITY")
+        if lines == [None]:
+            _, lines = self.capability()
+        self.capabilities = tuple((lines[-1] or b"").decode("ascii", "replace").upper().split())
+
+
+class StreamImapClient(IMAPClient):  # type: ignore[misc]  # IMAPClient has no type annotations.
+    """Adds what IMAPClient lacks for LIST-STATUS, CONDSTORE and COPYUID: sending a command line
+    and reading the untagged responses."""
+
+    def __init__(self, stream: MailStream) -> None:
+        self._stream = stream
+        super().__init__(stream.host, ssl=False)
+        # IMAPClient turns on a trace that formats every response.
+        self._imap.debug = 0
+
+    def _create_IMAP4(self) -> imaplib.IMAP4:  # noqa: N802 (overrides IMAPClient)
+        return _StreamImap(self._stream)
+
+    def send_commands(self, commands: Sequence[str]) -> list[str]:
+        """Pipelines `commands`, which hold no literal. Returns the text of each NO or BAD."""
+        refusals: list[str] = []
+        tags: list[bytes] = []
+        pending_bytes = 0
+        for command in commands:
+            tags.append(self._imap._command(*command.split(" ", 1)))
+            pending_bytes += len(command)
+            if pending_bytes > PIPELINE_WINDOW_BYTES:
+                refusals += self._read_refusals(tags)
+                tags, pending_bytes = [], 0
+        return refusals + self._read_refusals(tags)
+
+    def pop_responses(self, name: str) -> list[ResponseRecord]:
+        """Removes and returns the untagged responses, or the response codes, called `name`."""
+        _, records = self._imap.response(name)
+        return [record for record in records if record is not None]
+
+    def pop_grouped_responses(self, name: str) -> list[list[ResponseRecord]]:
+        """Returns one list per response: a tuple for each literal, followed by one line."""
+        responses: list[list[ResponseRecord]] = [[]]
+        for record in self.pop_responses(name):
+            responses[-1].append(record)
+            if isinstance(record, bytes):
+                responses.append([])
+        return responses[:-1]
+
+    def pop_response_code(self, name: str) -> str | None:
+        """Removes the single-line responses called `name` and returns the data of the last."""
+        lines = [record for record in self.pop_responses(name) if isinstance(record, bytes)]
+        return lines[-1].decode("ascii", "replace") if lines else None
+
+    def discard_responses(self) -> None:
+        self._imap.untagged_responses.clear()
+
+    def set_selected(self, is_selected: bool) -> None:
+        self._imap.state = "SELECTED" if is_selected else "AUTH"
+        # Otherwise imaplib aborts the next command after a READ-ONLY response code.
+        self._imap.is_readonly = True
+
+    def _read_refusals(self, tags: list[bytes]) -> list[str]:
+        responses = [self._imap._get_tagged_response(tag) for tag in tags]
+        return [data[0].decode("ascii", "replace") for status, data in responses if status != "OK"]

@@ -1,0 +1,188 @@
+"""A logged-in IMAP connection and the commands that several operations share."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from imapclient.exceptions import ProtocolError
+from imapclient.response_parser import parse_fetch_response
+
+from braid.errors import ErrorCode, GatewayError
+from braid.mail.errors import ConnectionFailedError
+from braid.mail.imap.client import StreamImapClient, quote_mailbox
+from braid.mail.imap.errors import create_refusal_error, is_unexplained_refusal
+from braid.mail.imap.uid_set import format_uid_batches
+from braid.mail.stream import MailStream
+from braid.models.account import Capabilities
+from braid.models.sync import MailboxRole
+from braid.providers import Provider
+
+# One message's FETCH items by name. The type of a value depends on the item.
+FetchItems = dict[bytes, Any]
+
+
+@dataclass(frozen=True)
+class MailboxState:
+    uid_validity: int
+    uid_next: int
+    message_count: int
+    # None without CONDSTORE.
+    highest_modseq: int | None
+
+
+class ImapConnection:
+    def __init__(
+        self, stream: MailStream, client: StreamImapClient, provider: Provider | None
+    ) -> None:
+        self.stream = stream
+        self.client = client
+        self.provider = provider
+        self.has_responded = False
+        self.selected_path: str | None = None
+        # Set by each mailbox listing.
+        self.role_paths: dict[MailboxRole, str] | None = None
+        self._capabilities = {name.decode("ascii", "replace") for name in client.capabilities()}
+        self.has_labels = self.has_capability("X-GM-EXT-1")
+
+    def begin_operation(self) -> None:
+        self.stream.begin_operation()
+        self.has_responded = False
+
+    def close(self) -> None:
+        self.stream.close()
+
+    def has_capability(self, name: str) -> bool:
+        return name in self._capabilities
+
+    def get_capabilities(self) -> Capabilities:
+        return Capabilities(
+            has_server_mailboxes=True,
+            has_labels=self.has_labels,
+            has_priority=self.has_labels,
+            has_server_search=True,
+        )
+
+    def run_commands(self, *commands: str) -> None:
+        """Runs `commands` in one round trip and raises for the first that the server refused."""
+        if refusals := self.client.send_commands(commands):
+            raise create_refusal_error(refusals[0], self.stream.host)
+        self.has_responded = True
+
+    def run_optional_commands(self, *commands: str) -> None:
+        """Like `run_commands`, but raises only for throttling and for a failed connection."""
+        for refusal in self.client.send_commands(commands):
+            error = create_refusal_error(refusal, self.stream.host)
+            if error.code == ErrorCode.RATE_LIMITED or isinstance(error, ConnectionFailedError):
+                raise error
+
+    def select_mailbox(
+        self, path: str, *, is_writable: bool = False, uid_validity: int | None = None
+    ) -> MailboxState:
+        """Raises UID_VALIDITY_CHANGED unless the mailbox has `uid_validity`, where given."""
+        command = f"{'SELECT' if is_writable else 'EXAMINE'} {quote_mailbox(path)}"
+        self.client.discard_responses()
+        self._set_selected_path(None)
+        try:
+            self.run_commands(command + " (CONDSTORE)" * self.has_capability("CONDSTORE"))
+        except GatewayError as error:
+            # Few servers say in a response code that the mailbox does not exist.
+            if is_unexplained_refusal(error) and not self._is_selectable(path):
+                raise GatewayError(ErrorCode.MAILBOX_NOT_FOUND, "No such mailbox.") from error
+            raise
+        self._set_selected_path(path)
+        state = self._read_mailbox_state()
+        if uid_validity is not None and uid_validity != state.uid_validity:
+            raise GatewayError(
+                ErrorCode.UID_VALIDITY_CHANGED,
+                f"uidValidity is {state.uid_validity}, not {uid_validity}.",
+            )
+        return state
+
+    def prepare_for_status(self) -> list[str]:
+        """Returns the commands to send before STATUS, which is stale for the selected mailbox."""
+        if self.selected_path is None:
+            return []
+        if not self.has_capability("UNSELECT"):
+            self.run_commands("NOOP")
+            return []
+        self._set_selected_path(None)
+        return ["UNSELECT"]
+
+    def search_uids(self, criteria: Sequence[object], charset: str | None = None) -> list[int]:
+        """Returns the matches in ascending order. A message marked \\Deleted never matches."""
+        uids = set(self.client.search(["UNDELETED", *criteria], charset))
+        # RFC 9738, Yahoo: the server stops after its limit and names the last UID that it read.
+        last_uid = None
+        while limit_code := self.client.pop_response_code("MESSAGELIMIT"):
+            previous_uid, last_uid = last_uid, int(limit_code.split()[-1])
+            if last_uid <= 1 or (previous_uid is not None and last_uid >= previous_uid):
+                break
+            remaining_range = ["UID", f"1:{last_uid - 1}"]
+            uids.update(self.client.search(["UNDELETED", *remaining_range, *criteria], charset))
+        return sorted(uids)
+
+    def find_existing_uids(self, uids: set[int]) -> set[int]:
+        return uids.intersection(self.search_uids(["UID", f"{min(uids)}:{max(uids)}"]))
+
+    def fetch_items(self, uids: Iterable[int], items: str) -> dict[int, FetchItems]:
+        """Raises unless the response is complete, so a UID that is absent no longer exists."""
+        requested_uids = set(uids)
+        batches = format_uid_batches(requested_uids)
+        self.client.pop_responses("FETCH")
+        self.run_commands(*(f"UID FETCH {batch} ({items})" for batch in batches))
+        return self._read_fetch_responses(requested_uids)
+
+    def fetch_changed_items(self, uids: set[int], items: str, modseq: int) -> dict[int, FetchItems]:
+        self.client.pop_responses("FETCH")
+        self.run_commands(f"UID FETCH {min(uids)}:{max(uids)} ({items}) (CHANGEDSINCE {modseq})")
+        return self._read_fetch_responses(uids)
+
+    def fetch_readable_items(self, uids_by_items: Mapping[str, list[int]]) -> dict[int, FetchItems]:
+        """Omits each message that the server cannot read or describes with invalid syntax."""
+        commands = [
+            f"UID FETCH {batch} ({items})"
+            for items, uids in uids_by_items.items()
+            for batch in format_uid_batches(uids)
+        ]
+        self.run_optional_commands(*commands)
+        requested_uids = {uid for uids in uids_by_items.values() for uid in uids}
+        messages: dict[int, FetchItems] = {}
+        for records in self.client.pop_grouped_responses("FETCH"):
+            try:
+                parsed_messages = _parse_fetch_records(records, requested_uids)
+            except (ProtocolError, RecursionError):
+                continue
+            for uid, items in parsed_messages.items():
+                messages.setdefault(uid, {}).update(items)
+        return messages
+
+    def _read_fetch_responses(self, uids: set[int]) -> dict[int, FetchItems]:
+        return _parse_fetch_records(self.client.pop_responses("FETCH"), uids)
+
+    def _set_selected_path(self, path: str | None) -> None:
+        self.selected_path = path
+        self.client.set_selected(path is not None)
+
+    def _is_selectable(self, path: str) -> bool:
+        return any(
+            name == path and b"\\noselect" not in map(bytes.lower, attributes)
+            for attributes, _, name in self.client.list_folders(pattern=path)
+        )
+
+    def _read_mailbox_state(self) -> MailboxState:
+        def pop_number(name: str) -> int:
+            return int(self.client.pop_response_code(name) or 0)
+
+        return MailboxState(
+            uid_validity=pop_number("UIDVALIDITY"),
+            message_count=pop_number("EXISTS"),
+            highest_modseq=pop_number("HIGHESTMODSEQ") or None,
+            # NetEase omits UIDNEXT.
+            uid_next=pop_number("UIDNEXT") or max(self.client.search("UID *"), default=0) + 1,
+        )
+
+
+def _parse_fetch_records(records: Any, uids: set[int]) -> dict[int, FetchItems]:
+    # `records` is Any because the parser's annotation omits the tuples that it accepts.
+    messages = parse_fetch_response(records, normalise_times=False, skip_missing_uid=True)
+    return {uid: items for uid, items in messages.items() if uid in uids}
