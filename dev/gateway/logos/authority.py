@@ -38,7 +38,7 @@ class MarkAuthority:
     ) -> bytes:
         """Return the PEM chain that the domain would publish."""
         builder = (
-            _start_certificate(domain, _derive_key(domain), not_valid_after)
+            _start_certificate(domain, derive_key(domain), not_valid_after)
             .issuer_name(self.chain[0].subject)
             .add_extension(x509.SubjectAlternativeName([x509.DNSName(domain)]), critical=False)
             .add_extension(x509.ExtendedKeyUsage([key_usage]), critical=False)
@@ -50,7 +50,7 @@ class MarkAuthority:
 
 def create_authority(name: str, issuer: MarkAuthority | None = None) -> MarkAuthority:
     """Create a root, or an intermediate under `issuer`."""
-    key = _derive_key(name)
+    key = derive_key(name)
     certificate_signing = x509.KeyUsage(
         digital_signature=False,
         content_commitment=False,
@@ -76,7 +76,7 @@ def encode_pem(*certificates: x509.Certificate) -> bytes:
     return b"".join(item.public_bytes(serialization.Encoding.PEM) for item in certificates)
 
 
-def _derive_key(name: str) -> ec.EllipticCurvePrivateKey:
+def derive_key(name: str) -> ec.EllipticCurvePrivateKey:
     """The gateway and the worker derive equal keys, so they need no shared key file."""
     return ec.derive_private_key(
         int.from_bytes(hashlib.sha224(name.encode()).digest()), ec.SECP256R1()
