@@ -117,8 +117,9 @@ class StreamImapClient(IMAPClient):  # type: ignore[misc]  # IMAPClient has no t
     def discard_responses(self) -> None:
         self._imap.untagged_responses.clear()
 
-    def set_selected(self, is_selected: bool) -> None:
-        self._imap.state = "SELECTED" if is_selected else "AUTH"
+    def allow_mailbox_commands(self) -> None:
+        """imaplib does not see a SELECT in `send_commands`, so the server checks the state."""
+        self._imap.state = "SELECTED"
         # Otherwise imaplib aborts the next command after a READ-ONLY response code.
         self._imap.is_readonly = True
 

@@ -81,7 +81,7 @@ class ImapConnection:
         """Raises UID_VALIDITY_CHANGED unless the mailbox has `uid_validity`, where given."""
         command = f"{'SELECT' if is_writable else 'EXAMINE'} {quote_mailbox(path)}"
         self.client.discard_responses()
-        self._set_selected_path(None)
+        self.selected_path = None
         try:
             self.run_commands(command + " (CONDSTORE)" * self.has_capability("CONDSTORE"))
         except GatewayError as error:
@@ -89,7 +89,7 @@ class ImapConnection:
             if is_unexplained_refusal(error) and not self._is_selectable(path):
                 raise GatewayError(ErrorCode.MAILBOX_NOT_FOUND, "No such mailbox.") from error
             raise
-        self._set_selected_path(path)
+        self.selected_path = path
         state = self._read_mailbox_state()
         if uid_validity is not None and uid_validity != state.uid_validity:
             raise GatewayError(
@@ -105,7 +105,7 @@ class ImapConnection:
         if not self.has_capability("UNSELECT"):
             self.run_commands("NOOP")
             return []
-        self._set_selected_path(None)
+        self.selected_path = None
         return ["UNSELECT"]
 
     def search_uids(self, criteria: Sequence[object], charset: str | None = None) -> list[int]:
@@ -158,10 +158,6 @@ class ImapConnection:
 
     def _read_fetch_responses(self, uids: set[int]) -> dict[int, FetchItems]:
         return _parse_fetch_records(self.client.pop_responses("FETCH"), uids)
-
-    def _set_selected_path(self, path: str | None) -> None:
-        self.selected_path = path
-        self.client.set_selected(path is not None)
 
     def _is_selectable(self, path: str) -> bool:
         return any(

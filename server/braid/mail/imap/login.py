@@ -28,6 +28,7 @@ def log_in(stream: MailStream, account: MailAccount, context: ssl.SSLContext) ->
         raise create_login_error(str(error), stream.host) from None
     if any(is_within_domain(stream.host.lower(), domain) for domain in _DOMAINS_REQUIRING_ID):
         client.id_({"name": "Braid"})
+    client.allow_mailbox_commands()
     return client
 
 
