@@ -1,7 +1,10 @@
 import { ChevronLeft, X } from 'lucide-react-native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollViewProps, type ViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, useTheme } from '@/theme';
@@ -65,6 +68,7 @@ export function ScreenHeader({
 interface ScreenScrollViewProps extends ScrollViewProps {
   /** The space kept between the focused field and the keyboard. */
   bottomOffset?: number;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A padded column that keeps the focused field above the keyboard and clears the home bar. */

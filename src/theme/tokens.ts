@@ -137,6 +137,10 @@ export const accountColors = [
   { name: 'Brown', value: '#9C6B4E' },
 ] as const;
 
+export function getAccountColor({ colorIndex }: { colorIndex: number }): string {
+  return (accountColors[colorIndex % accountColors.length] ?? accountColors[0]).value;
+}
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const radius = { input: 14, card: 20, sheet: 28, full: 999 } as const;

@@ -16,6 +16,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { durations, radius, spacing, springs, ThemeOverride, useTheme } from '@/theme';
 
+import { projectPosition } from '../gestures';
 import { useBottomBarInset } from '../Screen';
 import { Text } from '../Text';
 import { useAndroidBack } from '../useAndroidBack';
@@ -34,7 +35,6 @@ export interface SheetPanelProps {
 }
 
 const DISMISS_DISTANCE = 110;
-const VELOCITY_PROJECTION_SECONDS = 0.15;
 const FADE = { reduceMotion: ReduceMotion.Never, easing: Easing.out(Easing.cubic) };
 
 /** A scrim and a sheet that fill their parent. A transparent modal route renders this directly. */
@@ -86,7 +86,7 @@ export function SheetPanel({
       .activeOffsetY(8)
       .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
       .onEnd((event) => {
-        const projectedOffset = event.translationY + event.velocityY * VELOCITY_PROJECTION_SECONDS;
+        const projectedOffset = projectPosition(event.translationY, event.velocityY);
         if (projectedOffset > DISMISS_DISTANCE) scheduleOnRN(onClose);
         else dragOffset.set(withSpring(0, springs.settle));
       });

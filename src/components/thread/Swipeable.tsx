@@ -1,0 +1,198 @@
+import { useRecyclingState } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useServices } from '@/services/ServicesProvider';
+import { runInBackground } from '@/sync/context';
+import { durations, springs } from '@/theme';
+
+import {
+  dampOverdrag,
+  DRAG_ACTIVATION_DISTANCE,
+  EDGE_SWIPE_WIDTH,
+  projectPosition,
+} from '../gestures';
+import { getRevealWidth, SwipeActionTiles, type SwipeAction } from './SwipeActionTiles';
+import type { SwipeGroup } from './swipeGroup';
+
+interface SwipeableProps {
+  /** A change of `itemId` means that the list recycled this row, which resets it. */
+  itemId: string;
+  group: SwipeGroup;
+  isEnabled: boolean;
+  leadingActions: SwipeAction[];
+  trailingActions: SwipeAction[];
+  /** A swipe across most of the row runs the first trailing action. */
+  hasFullSwipe: boolean;
+  children: ReactNode;
+}
+
+/** The part of the row's width, beyond the revealed tiles, that makes a full swipe. */
+const FULL_SWIPE_MARGIN = 0.17;
+/** A row that is still in the list this long after a removal action slides back. */
+const REMOVAL_TIMEOUT_MS = 700;
+
+export function Swipeable({
+  itemId,
+  group,
+  isEnabled,
+  leadingActions,
+  trailingActions,
+  hasFullSwipe,
+  children,
+}: SwipeableProps): ReactElement {
+  const { system } = useServices();
+  const offset = useSharedValue(0);
+  const startOffset = useSharedValue(0);
+  const rowWidth = useSharedValue(0);
+  const expansion = useSharedValue(0);
+  const isPastThreshold = useSharedValue(false);
+  // Tiles are mounted only while a row is moved, which keeps scrolling cheap.
+  const [side, setSide] = useRecyclingState<'leading' | 'trailing' | null>(null, [itemId]);
+  const [expandedIndex, setExpandedIndex] = useRecyclingState(0, [itemId]);
+  const currentItemId = useRef(itemId);
+  const leadingWidth = getRevealWidth(leadingActions.length);
+  const trailingWidth = getRevealWidth(trailingActions.length);
+
+  const hideTiles = useCallback(() => {
+    setSide(null, true);
+    setExpandedIndex(0, true);
+    expansion.set(0);
+  }, [setSide, setExpandedIndex, expansion]);
+
+  const closeAfter = useCallback(
+    (delayMs: number) => {
+      const spring = withSpring(0, springs.settle, (isFinished) => {
+        if (isFinished) scheduleOnRN(hideTiles);
+      });
+      offset.set(delayMs > 0 ? withDelay(delayMs, spring, ReduceMotion.Never) : spring);
+    },
+    [offset, hideTiles],
+  );
+  const close = useCallback(() => closeAfter(0), [closeAfter]);
+
+  useLayoutEffect(() => {
+    currentItemId.current = itemId;
+    return () => {
+      group.clearOpenRow(close);
+      offset.set(0);
+      expansion.set(0);
+    };
+  }, [itemId, group, close, offset, expansion]);
+
+  function showSide(nextSide: 'leading' | 'trailing'): void {
+    group.setOpenRow(close);
+    setSide(nextSide, true);
+  }
+
+  function releaseRow(): void {
+    group.clearOpenRow(close);
+    close();
+  }
+
+  function playHaptic(): void {
+    system.playHaptic('impact');
+  }
+
+  async function runAction(action: SwipeAction, index: number): Promise<void> {
+    if (!action.isRemoval) {
+      releaseRow();
+      await action.run();
+      return;
+    }
+    group.clearOpenRow(close);
+    setExpandedIndex(index, true);
+    expansion.set(withTiming(1, { duration: durations.fast }));
+    offset.set(withTiming(-rowWidth.get(), { duration: durations.fast }));
+    const isApplied = await action.run();
+    if (currentItemId.current === itemId) closeAfter(isApplied ? REMOVAL_TIMEOUT_MS : 0);
+  }
+
+  const actions = side === 'leading' ? leadingActions : trailingActions;
+
+  function pressTile(index: number): void {
+    const action = actions[index];
+    if (action) runInBackground(runAction(action, index));
+  }
+
+  function completeFullSwipe(): void {
+    const [action] = trailingActions;
+    if (action) runInBackground(runAction(action, 0));
+  }
+
+  const pan = Gesture.Pan()
+    .withTestId(`swipe-${itemId}`)
+    .enabled(isEnabled)
+    .hitSlop({ left: -EDGE_SWIPE_WIDTH })
+    .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+    .failOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+    .onStart(() => {
+      startOffset.set(offset.get());
+      isPastThreshold.set(false);
+    })
+    .onUpdate((event) => {
+      const minOffset = hasFullSwipe ? -rowWidth.get() : -trailingWidth;
+      const position = dampOverdrag(
+        startOffset.get() + event.translationX,
+        minOffset,
+        leadingWidth,
+      );
+      if (position !== 0 && Math.sign(position) !== Math.sign(offset.get())) {
+        scheduleOnRN(showSide, position > 0 ? 'leading' : 'trailing');
+      }
+      offset.set(position);
+
+      const isPast = hasFullSwipe && -position > trailingWidth + rowWidth.get() * FULL_SWIPE_MARGIN;
+      if (isPast === isPastThreshold.get()) return;
+      isPastThreshold.set(isPast);
+      expansion.set(withTiming(isPast ? 1 : 0, { duration: durations.fast }));
+      scheduleOnRN(playHaptic);
+    })
+    .onEnd((event, isCompleted) => {
+      if (isCompleted && isPastThreshold.get()) {
+        scheduleOnRN(completeFullSwipe);
+        return;
+      }
+      const openOffset = offset.get() > 0 ? leadingWidth : -trailingWidth;
+      const isOpen =
+        isCompleted && projectPosition(offset.get(), event.velocityX) / openOffset > 0.4;
+      if (isOpen) offset.set(withSpring(openOffset, springs.settle));
+      else scheduleOnRN(releaseRow);
+    });
+
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View
+        collapsable={false}
+        onLayout={(event) => rowWidth.set(event.nativeEvent.layout.width)}
+        style={styles.container}
+      >
+        {side && (
+          <SwipeActionTiles
+            side={side}
+            actions={actions}
+            offset={offset}
+            expansion={expansion}
+            expandedIndex={expandedIndex}
+            onPress={pressTile}
+          />
+        )}
+        <Animated.View style={contentStyle}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ container: { overflow: 'hidden' } });

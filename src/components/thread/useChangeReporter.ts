@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import type { Undoable } from '@/sync/actions/threadActions';
+
+import { useToast } from '../overlay/ToastProvider';
+import type { Toast } from '../overlay/ToastView';
+
+export interface ChangeReporter {
+  /** Runs `change`. If it throws, tells the user and resolves to false. */
+  run(change: () => Promise<boolean>): Promise<boolean>;
+  /** Shows `toast`, with an Undo button if `undoable` is given. */
+  announce(toast: Toast, undoable?: Undoable): void;
+}
+
+export function useChangeReporter(): ChangeReporter {
+  const showToast = useToast();
+
+  return useMemo(() => {
+    async function run(change: () => Promise<boolean>): Promise<boolean> {
+      try {
+        return await change();
+      } catch (error) {
+        console.error('A change to the mail store failed.', error);
+        showToast({ message: 'That didn’t work. Nothing changed, so try again.', isError: true });
+        return false;
+      }
+    }
+
+    function announce(toast: Toast, undoable?: Undoable): void {
+      const action = undoable && {
+        label: 'Undo',
+        onPress: () => run(() => undoable.undo().then(() => true)),
+      };
+      showToast({ ...toast, action });
+    }
+
+    return { run, announce };
+  }, [showToast]);
+}

@@ -1,0 +1,126 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useBottomBarInset } from '@/components/Screen';
+import { SwipeableThreadRow } from '@/components/thread/SwipeableThreadRow';
+import { useThreadListContext } from '@/components/thread/ThreadListProvider';
+import type { ThreadListItem } from '@/lib/mailTypes';
+import { runInBackground } from '@/sync/context';
+import { spacing, useTheme } from '@/theme';
+
+import { BOTTOM_BAR_HEIGHT } from './BottomBar';
+import { ClosingGap } from './ClosingGap';
+import { useHeldRows } from './heldRows';
+import { isGap, useListEntries, type ListEntry } from './listEntries';
+import { NewMailPill } from './NewMailPill';
+
+interface ThreadListProps {
+  rows: ThreadListItem[];
+  /** Null outside multi-select. */
+  selectedIds: ReadonlySet<string> | null;
+  header: ReactElement | null;
+  footer: ReactElement;
+  placeholder: ReactElement | null;
+  onRefresh(): Promise<void>;
+  onEndReached(): void;
+}
+
+/** Below this scroll offset the list counts as being at the top, and new mail appears at once. */
+const TOP_THRESHOLD = 24;
+/** `useHeldRows` keeps the rows in place; the list's own correction would hide new mail at the top. */
+const NO_POSITION_CORRECTION = { disabled: true };
+
+function getEntryKey(entry: ListEntry): string {
+  return isGap(entry) ? `gap-${entry.id}` : entry.id;
+}
+
+function getEntryType(entry: ListEntry): string {
+  return isGap(entry) ? 'gap' : 'thread';
+}
+
+export function ThreadList({
+  rows,
+  selectedIds,
+  header,
+  footer,
+  placeholder,
+  onRefresh,
+  onEndReached,
+}: ThreadListProps): ReactElement {
+  const { colors } = useTheme();
+  const { swipeGroup } = useThreadListContext();
+  const isMotionReduced = useReducedMotion();
+  const paddingBottom = useBottomBarInset() + BOTTOM_BAR_HEIGHT + spacing.lg;
+  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+  if (isScrolled && rows.length === 0) setIsScrolled(false);
+  const { visibleRows, newRowCount } = useHeldRows(rows, isScrolled);
+  const entries = useListEntries(visibleRows, !isMotionReduced);
+
+  const renderEntry = useCallback<ListRenderItem<ListEntry>>(
+    ({ item }) =>
+      isGap(item) ? (
+        <ClosingGap key={item.id} />
+      ) : (
+        <SwipeableThreadRow item={item} isSelected={selectedIds?.has(item.id)} />
+      ),
+    [selectedIds],
+  );
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    runInBackground(onRefresh().finally(() => setIsRefreshing(false)));
+  }
+
+  function showNewMail(): void {
+    setIsScrolled(false);
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }
+
+  const refreshControl = (
+    <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.textTertiary} />
+  );
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView
+        testID="thread-list"
+        refreshControl={refreshControl}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={[styles.placeholder, { paddingBottom }]}
+      >
+        {header}
+        {placeholder}
+      </ScrollView>
+    );
+  }
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        testID="thread-list"
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={getEntryKey}
+        getItemType={getEntryType}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={NO_POSITION_CORRECTION}
+        onScroll={(event) => {
+          swipeGroup.closeOpenRow();
+          setIsScrolled(event.nativeEvent.contentOffset.y > TOP_THRESHOLD);
+        }}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        contentContainerStyle={{ paddingBottom }}
+      />
+      {newRowCount > 0 && <NewMailPill count={newRowCount} onPress={showNewMail} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 }, placeholder: { flexGrow: 1 } });

@@ -1,0 +1,51 @@
+import { useCallback } from 'react';
+
+import { useThreadList } from '@/hooks/useThreadList';
+import type { ThreadListItem, ThreadListSelector } from '@/lib/mailTypes';
+
+import { useListState } from './useListState';
+import { useMarkAllRead } from './useMarkAllRead';
+import { useOpenThread } from './useOpenThread';
+
+interface MailList {
+  list: ReturnType<typeof useThreadList>;
+  openThread(item: ThreadListItem): void;
+  refresh(): Promise<void>;
+  markAllRead(): Promise<void>;
+}
+
+const NO_THREAD_IDS: string[] = [];
+
+/** The rows of `selector`. A thread opened from Unread stays until the view is left or refreshed. */
+export function useMailList(selector: ThreadListSelector, listName: string): MailList {
+  const [retainedThreadIds, updateRetainedThreadIds] = useListState(selector, NO_THREAD_IDS);
+  const list = useThreadList(selector, retainedThreadIds);
+  const navigateToThread = useOpenThread(selector);
+  const markListRead = useMarkAllRead(selector, listName);
+
+  const openThread = useCallback(
+    (item: ThreadListItem) => {
+      if (selector.view === 'unread') {
+        updateRetainedThreadIds((threadIds) => [...new Set([...threadIds, ...item.threadIds])]);
+      }
+      navigateToThread(item);
+    },
+    [selector, updateRetainedThreadIds, navigateToThread],
+  );
+
+  function releaseRetainedThreads(): void {
+    updateRetainedThreadIds(() => NO_THREAD_IDS);
+  }
+
+  return {
+    list,
+    openThread,
+    refresh: () => {
+      releaseRetainedThreads();
+      return list.refresh();
+    },
+    markAllRead: async () => {
+      if (await markListRead()) releaseRetainedThreads();
+    },
+  };
+}
