@@ -1,0 +1,31 @@
+// Runs SQLite for the browser preview. Metro cannot bundle sqlite-wasm, so this file is static.
+// eslint-disable-next-line import/no-unresolved -- copySqliteFiles creates the file at start-up.
+import initializeSqlite from './sqlite/index.mjs';
+
+/** OPFS handles are exclusive, so a reloaded page waits until the previous worker has ended. */
+function acquireDatabaseLock() {
+  return new Promise((resolve) => {
+    navigator.locks.request('braid-database', () => {
+      resolve();
+      return new Promise(() => {});
+    });
+  });
+}
+
+async function openDatabase() {
+  const [sqlite] = await Promise.all([initializeSqlite(), acquireDatabaseLock()]);
+  const pool = await sqlite.installOpfsSAHPoolVfs({ clearOnInit: location.search === '?clear' });
+  return new pool.OpfsSAHPoolDb('/braid.db');
+}
+
+const pendingDatabase = openDatabase();
+
+self.onmessage = async ({ data: { sql, parameters }, ports: [responsePort] }) => {
+  try {
+    const database = await pendingDatabase;
+    const bind = parameters.length > 0 ? parameters : undefined;
+    responsePort.postMessage({ rows: database.exec({ sql, bind, returnValue: 'resultRows' }) });
+  } catch (error) {
+    responsePort.postMessage({ errorMessage: error.message });
+  }
+};

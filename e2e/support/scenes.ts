@@ -1,0 +1,45 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
+import { test as base } from './test';
+
+export { expect } from './test';
+
+const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots');
+const SETTLE_INTERVAL_MS = 300;
+const MAX_SETTLE_ATTEMPTS = 6;
+const LARGE_TEXT_STYLE = 'html { text-size-adjust: 150%; }';
+
+const hasLargeText = process.env.SCREENSHOT_LARGE_TEXT === 'true';
+
+/** A screen that never stops moving, such as a skeleton, is taken as it is on the last attempt. */
+async function takeSettledScreenshot(page: Page): Promise<Buffer> {
+  let previous: Buffer = Buffer.alloc(0);
+  for (let attempt = 0; attempt < MAX_SETTLE_ATTEMPTS; attempt++) {
+    await page.waitForTimeout(SETTLE_INTERVAL_MS);
+    const current = await page.screenshot();
+    if (current.equals(previous)) break;
+    previous = current;
+  }
+  return previous;
+}
+
+/** A scene is a test that brings up a screen and calls `capture` to save it in both themes. */
+export const scene = base.extend<{ capture(name: string): Promise<void> }>({
+  async capture({ page, viewport, app: _app }, provide) {
+    const suffix = `${viewport?.width}${hasLargeText ? '-large-text' : ''}`;
+    await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+    await provide(async (name) => {
+      if (hasLargeText) await page.addStyleTag({ content: LARGE_TEXT_STYLE });
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme });
+        const path = join(OUTPUT_DIRECTORY, `${name}-${colorScheme}-${suffix}.png`);
+        await writeFile(path, await takeSettledScreenshot(page));
+      }
+      await page.emulateMedia({ colorScheme: 'light' });
+    });
+  },
+});
