@@ -1,14 +1,17 @@
 """Fixtures shared by all server tests."""
 
+import socket
 import uuid
 
 import pytest
+import trustme
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import inspect, make_url, text
 from sqlalchemy.exc import OperationalError
 
 from braid.db.engine import create_database_engine
 from braid.db.migrate import upgrade_database
+from braid.network.tls import create_tls_context
 from tests.support.environment import read_setting
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -47,3 +50,23 @@ def engine(database_url):
         for table_name in set(inspect(engine).get_table_names()) - {"alembic_version"}:
             connection.execute(text(f"DELETE FROM {table_name}"))
     engine.dispose()
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that the test owns and that refuses connections."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket.getsockname()[1]
+
+
+@pytest.fixture(scope="session")
+def certificate_authority():
+    return trustme.CA()
+
+
+@pytest.fixture(scope="session")
+def tls_context(certificate_authority):
+    """The gateway's TLS client context, which also trusts `certificate_authority`."""
+    with certificate_authority.cert_pem.tempfile() as ca_path:
+        return create_tls_context(ca_path)

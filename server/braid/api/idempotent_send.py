@@ -67,6 +67,7 @@ async def _submit_message(
         refused = await context.dependencies.mail_transport.send_message(
             account, envelope.sender, envelope.recipients, raw_message
         )
+    session.record_accepted_password(account.outgoing)
     # Only an accepted message counts, so that a caller without the password cannot use the quota.
     await rate_limiter.record(*account_limit)
     return refused

@@ -7,9 +7,9 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
-from braid.api.mail_session import CurrentSession
+from braid.api.mail_session import CurrentSession, MailSession
 from braid.errors import GatewayError
-from braid.models.account import LoginTestRequest, LoginTestResponse
+from braid.models.account import Capabilities, LoginTestRequest, LoginTestResponse
 from braid.models.actions import ActionsRequest, ActionsResponse
 from braid.models.message import AttachmentQuery, MessageBody, MessageQuery
 from braid.models.search import SearchRequest, SearchResponse
@@ -27,10 +27,9 @@ async def verify_login(request: LoginTestRequest, session: CurrentSession) -> Lo
     for step in request.steps:
         try:
             if step == "incoming":
-                response.capabilities = await session.call_backend(session.backend.verify_login)
+                response.capabilities = await _verify_incoming_login(session)
             else:
-                async with session.access_server(session.account.outgoing):
-                    await session.context.dependencies.mail_transport.verify_login(session.account)
+                await _verify_outgoing_login(session)
         except GatewayError as error:
             response.failed_step, response.error = step, error.response
             break
@@ -39,7 +38,9 @@ async def verify_login(request: LoginTestRequest, session: CurrentSession) -> Lo
 
 @router.post("/mail/sync", operation_id="syncMailboxes")
 async def sync_mailboxes(request: SyncRequest, session: CurrentSession) -> SyncResponse:
-    return await session.call_backend(session.backend.sync_mailboxes, request)
+    response = await session.call_backend(session.backend.sync_mailboxes, request)
+    session.record_accepted_password(session.account.incoming)
+    return response
 
 
 @router.post("/mail/actions", operation_id="applyActions")
@@ -90,3 +91,15 @@ async def get_attachment(
             chunk = await session.run_blocking(read_chunk)
 
     return StreamingResponse(stream_chunks(), media_type=ATTACHMENT_MEDIA_TYPE)
+
+
+async def _verify_incoming_login(session: MailSession) -> Capabilities:
+    capabilities = await session.call_backend(session.backend.verify_login)
+    session.record_accepted_password(session.account.incoming)
+    return capabilities
+
+
+async def _verify_outgoing_login(session: MailSession) -> None:
+    async with session.access_server(session.account.outgoing):
+        await session.context.dependencies.mail_transport.verify_login(session.account)
+    session.record_accepted_password(session.account.outgoing)

@@ -66,6 +66,11 @@ class MailSession:
         ):
             yield
 
+    def record_accepted_password(self, server: ServerSettings) -> None:
+        self.context.login_throttle.record_accepted_password(
+            self.account, to_ascii_host(server.host)
+        )
+
     async def run_blocking(self, operation: Callable[[], T]) -> T:
         async with self.access_server(self.account.incoming):
             return await run_in_dedicated_thread(operation)

@@ -1,5 +1,6 @@
 """Lookups of TXT, MX and SRV records."""
 
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from typing import Any, Protocol
 
@@ -33,7 +34,11 @@ def _format_host(name: dns.name.Name) -> str:
     return name.to_text(omit_final_dot=True).lower()
 
 
+@dataclass(frozen=True)
 class SystemDnsResolver:
+    # Any, because dnspython types every record as Rdata, which lacks the fields of each type.
+    query: Callable[..., Iterable[Any]] = dns.resolver.resolve
+
     def resolve_txt(self, name: str) -> list[str]:
         records = self._resolve_records(name, "TXT")
         return [b"".join(record.strings).decode("utf-8", "replace") for record in records]
@@ -51,10 +56,9 @@ class SystemDnsResolver:
             if record.target != dns.name.root
         ]
 
-    # dnspython types every record as Rdata, which lacks the fields of each record type.
     def _resolve_records(self, name: str, record_type: str) -> list[Any]:
         try:
-            return list(dns.resolver.resolve(name, record_type, lifetime=DNS_TIMEOUT_SECONDS))
+            return list(self.query(name, record_type, lifetime=DNS_TIMEOUT_SECONDS))
         except (dns.resolver.NXDOMAIN, dns.resolver.NoAnswer, dns.name.NameTooLong):
             return []
         except dns.exception.DNSException as error:

@@ -4,6 +4,7 @@ import ipaddress
 import socket
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from itertools import zip_longest
 
 from braid.errors import ErrorCode, GatewayError
 from braid.network.errors import translate_network_errors
@@ -43,6 +44,14 @@ def is_public_address(address: IpAddress) -> bool:
     return address.is_global and not address.is_multicast
 
 
+def _alternate_families(addresses: list[str]) -> list[str]:
+    """Keeps a broken IPv6 or IPv4 route from using up every connection attempt."""
+    families: dict[int, list[str]] = {}
+    for address in addresses:
+        families.setdefault(ipaddress.ip_address(address).version, []).append(address)
+    return [address for pair in zip_longest(*families.values()) for address in pair if address]
+
+
 @dataclass(frozen=True)
 class GuardedConnector:
     """Resolves a host once and connects to an address that passed the check, so that neither a
@@ -55,7 +64,8 @@ class GuardedConnector:
     def connect(self, host: str, port: int, timeout: float) -> socket.socket:
         """Returns a blocking TCP socket with `timeout` seconds set. Raises only GatewayError."""
         with translate_network_errors(host):
-            addresses = self._resolve_allowed_addresses(host)[:MAX_CONNECTION_ATTEMPTS]
+            addresses = _alternate_families(self._resolve_allowed_addresses(host))
+            addresses = addresses[:MAX_CONNECTION_ATTEMPTS]
             connection = self._connect_to_first(addresses, port, timeout / len(addresses))
         connection.settimeout(timeout)
         return connection

@@ -10,7 +10,8 @@ from braid.errors import ErrorCode, GatewayError
 def to_ascii_host(host: str) -> str:
     """Returns an IP address without brackets, or a lowercase IDNA name without a final dot."""
     try:
-        return str(ipaddress.ip_address(host.strip("[]")))
+        # The packed form omits an IPv6 zone, which would select one of the gateway's interfaces.
+        return str(ipaddress.ip_address(ipaddress.ip_address(host.strip("[]")).packed))
     except ValueError:
         return to_ascii_domain(host)
 

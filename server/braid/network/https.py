@@ -82,7 +82,7 @@ class GuardedHttpsFetcher:
             if httpx2.codes.is_redirect(response.status) and response.location:
                 current_url = _parse_https_url(response.location, current_url)
             else:
-                return _get_document(response, max_bytes)
+                return _get_document(response)
         return None
 
     def _send_request(self, url: httpx2.URL, max_bytes: int, deadline: float) -> _HttpResponse:
@@ -100,15 +100,23 @@ class GuardedHttpsFetcher:
             try:
                 client.request("GET", url.raw_path.decode("ascii"), headers={"User-Agent": "Braid"})
                 with client.getresponse() as response:
-                    body = response.read(max_bytes + 1) if response.status == 200 else b""
+                    body = _read_body(response, max_bytes) if response.status == 200 else b""
             except http.client.HTTPException as error:
                 raise ConnectionError("The HTTP response is malformed.") from error
         return _HttpResponse(response.status, response.getheader("Location"), body)
 
 
-def _get_document(response: _HttpResponse, max_bytes: int) -> bytes | None:
+def _read_body(response: http.client.HTTPResponse, max_bytes: int) -> bytes:
+    body = response.read(max_bytes + 1)
+    if len(body) > max_bytes:
+        raise GatewayError(ErrorCode.SIZE_LIMIT_EXCEEDED, f"The body exceeds {max_bytes} bytes.")
+    # `length` counts the declared bytes that have not arrived.
+    if response.length:
+        raise http.client.IncompleteRead(body)
+    return body
+
+
+def _get_document(response: _HttpResponse) -> bytes | None:
     if response.status == 429 or httpx2.codes.is_server_error(response.status):
         raise GatewayError(ErrorCode.HOST_UNREACHABLE, f"HTTP status {response.status}.")
-    if len(response.body) > max_bytes:
-        raise GatewayError(ErrorCode.SIZE_LIMIT_EXCEEDED, f"The body exceeds {max_bytes} bytes.")
     return response.body if response.status == 200 else None

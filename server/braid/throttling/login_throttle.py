@@ -57,9 +57,7 @@ class LoginThrottle:
             return
 
         login = f"{host} {account.normalized_username}"
-        password_hash = compute_keyed_hash(
-            self._settings.secret_key, host, account.username, account.secret
-        )
+        password_hash = self._hash_password(account, host)
         limits = [
             (self._settings.failed_logins_per_account, "failed_logins_per_account", login),
             (self._settings.failed_logins_per_client, "failed_logins_per_client", client),
@@ -78,4 +76,11 @@ class LoginThrottle:
                 for limit in limits:
                     await self._rate_limiter.record(*limit)
             raise
-        self._accepted_passwords.add(password_hash)
+
+    def record_accepted_password(self, account: MailAccount, host: str) -> None:
+        """Separate from `guard_login`, because an operation can succeed without logging in."""
+        if account.auth_type == "PASSWORD":
+            self._accepted_passwords.add(self._hash_password(account, host))
+
+    def _hash_password(self, account: MailAccount, host: str) -> str:
+        return compute_keyed_hash(self._settings.secret_key, host, account.username, account.secret)

@@ -18,8 +18,6 @@ from braid.network.hostname import to_ascii_host
 # Servers copy the EHLO name into the Received header. An address literal reveals no host name,
 # and passes the check for a fully qualified name that "localhost" fails.
 EHLO_NAME = "[127.0.0.1]"
-# Servers scan a message before they accept it, and giving up leaves the outcome unknown.
-DATA_TIMEOUT_FACTOR = 6
 QUIT_TIMEOUT_SECONDS = 1
 
 
@@ -28,6 +26,8 @@ class SmtpTransport:
     connector: GuardedConnector
     tls_context: ssl.SSLContext
     timeout_seconds: float
+    # Servers scan a message before they accept it, and giving up leaves the outcome unknown.
+    data_timeout_seconds: float = 120
 
     async def verify_login(self, account: MailAccount) -> None:
         async with self._open_session(account):
@@ -42,7 +42,7 @@ class SmtpTransport:
             await client.mail(sender, options=options, encoding="utf-8")
             refused_recipients = await _add_recipients(client, recipients, host)
             try:
-                await client.data(raw_message, timeout=self.timeout_seconds * DATA_TIMEOUT_FACTOR)
+                await client.data(raw_message, timeout=self.data_timeout_seconds)
             except (SMTPException, OSError) as error:
                 if is_refusal(error):
                     raise
