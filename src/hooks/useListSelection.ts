@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { create } from 'zustand';
 
 import { isAccountInScope } from '@/db/accounts';
+import { isPriorityShown } from '@/db/listSources';
 import type { Account } from '@/db/schema/accounts';
 import type { Mailbox } from '@/db/schema/mailboxes';
 import type { Settings } from '@/db/schema/settings';
@@ -17,10 +18,6 @@ export const TOP_BAR_VIEWS: readonly TopBarView[] = ['inbox', 'unread', 'starred
 
 export function isTopBarView(view: string): view is TopBarView {
   return TOP_BAR_VIEWS.some((topBarView) => topBarView === view);
-}
-
-export function hasPriorityView(accounts: Account[]): boolean {
-  return accounts.some((account) => account.capabilities.hasPriority && account.priorityEnabled);
 }
 
 interface ListChoice {
@@ -77,7 +74,8 @@ export function useListSelection(): ListSelection {
   const scopeAccounts = accounts.filter((each) => isAccountInScope(each, getScope(accountId)));
   const mailboxId = accountId === choice.accountId ? choice.mailboxId : null;
   const chosenView = choice.view ?? lastView;
-  const view = chosenView === 'priority' && !hasPriorityView(scopeAccounts) ? 'inbox' : chosenView;
+  const view =
+    chosenView === 'priority' && !scopeAccounts.some(isPriorityShown) ? 'inbox' : chosenView;
 
   const selector = useMemo<ThreadListSelector>(
     () =>

@@ -5,16 +5,19 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/EmptyState';
 import { VIEW_APPEARANCE } from '@/components/mailViews';
 import { SkeletonRows } from '@/components/Skeleton';
+import { isReachable } from '@/db/listSources';
 import type { Account } from '@/db/schema/accounts';
 import { useIsOnline } from '@/hooks/useSyncStatus';
-import type { useThreadList } from '@/hooks/useThreadList';
+import type { ThreadList } from '@/hooks/useThreadList';
 import type { MailView, ThreadListSelector } from '@/lib/mailTypes';
 import { runInBackground } from '@/sync/context';
 
+import { useUnsyncedAccounts } from './useUnsyncedAccounts';
+
 interface ListPlaceholderProps {
-  view: ThreadListSelector['view'];
+  selector: ThreadListSelector;
   accounts: Account[];
-  list: ReturnType<typeof useThreadList>;
+  list: ThreadList;
 }
 
 const TITLE = 'No messages';
@@ -31,11 +34,12 @@ const EMPTY_MESSAGES: Record<Exclude<MailView, 'inbox' | 'unread'> | 'mailbox', 
 };
 
 /** What the list shows in place of rows: loading, a failure, or the reason that it is empty. */
-export function ListPlaceholder({ view, accounts, list }: ListPlaceholderProps): ReactElement {
+export function ListPlaceholder({ selector, accounts, list }: ListPlaceholderProps): ReactElement {
   const router = useRouter();
   const isOnline = useIsOnline();
   const retryAction = { label: 'Try again', onPress: () => runInBackground(list.refresh()) };
-  const unsyncedAccounts = accounts.filter((account) => account.lastSyncAt === null);
+  const unsyncedAccounts = useUnsyncedAccounts(selector);
+  const { view } = selector;
 
   if (list.error) {
     return (
@@ -48,9 +52,8 @@ export function ListPlaceholder({ view, accounts, list }: ListPlaceholderProps):
       />
     );
   }
-  if (list.isLoading || (isOnline && unsyncedAccounts.some((account) => !account.lastError))) {
-    return <SkeletonRows />;
-  }
+  if (list.isLoading || unsyncedAccounts === undefined) return <SkeletonRows />;
+  if (isOnline && unsyncedAccounts.some(isReachable)) return <SkeletonRows />;
   if (accounts.length === 0) {
     return (
       <EmptyState
@@ -77,12 +80,12 @@ export function ListPlaceholder({ view, accounts, list }: ListPlaceholderProps):
       <EmptyState
         icon={History}
         title={TITLE}
-        message={describeOlderMail(isOnline, Boolean(list.loadMoreError))}
-        action={
-          isOnline
-            ? { label: 'Load older mail', isLoading: list.isLoadingMore, onPress: list.loadMore }
-            : undefined
+        message={
+          list.loadMoreError
+            ? 'Couldn’t get your older mail. Try again in a moment.'
+            : 'Nothing recent here, but there may be older mail on the server.'
         }
+        action={{ label: 'Load older mail', isLoading: list.isLoadingMore, onPress: list.loadMore }}
       />
     );
   }
@@ -104,10 +107,4 @@ export function ListPlaceholder({ view, accounts, list }: ListPlaceholderProps):
       message={EMPTY_MESSAGES[view]}
     />
   );
-}
-
-function describeOlderMail(isOnline: boolean, hasFailed: boolean): string {
-  if (!isOnline) return 'Nothing here is on this phone. Go online to look for older mail.';
-  if (hasFailed) return 'Couldn’t get your older mail. Try again in a moment.';
-  return 'Nothing recent here, but there may be older mail on the server.';
 }

@@ -21,7 +21,7 @@ import { SelectionHeader } from './SelectionHeader';
 import { SelectionToolbar } from './SelectionToolbar';
 import { SyncBanners } from './SyncBanners';
 import { SyncProgressBar } from './SyncProgressBar';
-import { ThreadList } from './ThreadList';
+import { ThreadListView } from './ThreadListView';
 import { TopBar } from './TopBar';
 import { useListHeading } from './useListHeading';
 import { useMailList } from './useMailList';
@@ -91,7 +91,7 @@ export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): Re
         <OutboxBanner style={styles.banner} />
         <SyncProgressBar accounts={scopeAccounts} />
         <View style={styles.list}>
-          <ThreadList
+          <ThreadListView
             key={JSON.stringify(selector)}
             rows={list.rows}
             selectedIds={multiSelect.selectedIds}
@@ -99,7 +99,7 @@ export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): Re
             footer={<ListFooter list={list} />}
             placeholder={
               isDrafts && hasLocalDrafts ? null : (
-                <ListPlaceholder view={selector.view} accounts={scopeAccounts} list={list} />
+                <ListPlaceholder selector={selector} accounts={scopeAccounts} list={list} />
               )
             }
             onRefresh={refresh}

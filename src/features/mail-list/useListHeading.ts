@@ -1,6 +1,8 @@
 import { formatCount } from '@/components/Badge';
 import { VIEW_APPEARANCE } from '@/components/mailViews';
+import { getListKey } from '@/db/listSources';
 import type { Account } from '@/db/schema/accounts';
+import type { CountsByList } from '@/db/unreadCounts';
 import type { ListSelection } from '@/hooks/useListSelection';
 import { useMailboxes, useUnreadCounts } from '@/hooks/useMailboxes';
 import { useIsOnline } from '@/hooks/useSyncStatus';
@@ -24,19 +26,15 @@ function getSyncStatus(accounts: Account[], isOnline: boolean): string | null {
 
 export function useListHeading({ selector, account, scopeAccounts }: ListSelection): ListHeading {
   const isOnline = useIsOnline();
-  const mailboxes = useMailboxes(account?.id ?? '').data;
+  const mailboxes = useMailboxes(account?.id).data;
   const allCounts = useUnreadCounts().data;
-  const counts: Partial<Record<string, number>> | undefined = account
+  const counts: CountsByList | undefined = account
     ? allCounts?.byAccount[account.id]
     : allCounts?.unified;
 
   const isMailbox = selector.view === 'mailbox';
   const mailbox = isMailbox ? mailboxes?.find(({ id }) => id === selector.mailboxId) : undefined;
-  // The count of Drafts is not of unread mail.
-  const unreadCount =
-    selector.view === 'drafts'
-      ? 0
-      : (counts?.[isMailbox ? selector.mailboxId : selector.view] ?? 0);
+  const unreadCount = counts?.[getListKey(selector)] ?? 0;
 
   return {
     title: isMailbox ? (mailbox?.displayName ?? '') : VIEW_APPEARANCE[selector.view].title,

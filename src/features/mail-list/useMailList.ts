@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 
-import { useThreadList } from '@/hooks/useThreadList';
+import { useThreadList, type ThreadList } from '@/hooks/useThreadList';
 import type { ThreadListItem, ThreadListSelector } from '@/lib/mailTypes';
 
 import { useListState } from './useListState';
@@ -8,7 +8,7 @@ import { useMarkAllRead } from './useMarkAllRead';
 import { useOpenThread } from './useOpenThread';
 
 interface MailList {
-  list: ReturnType<typeof useThreadList>;
+  list: ThreadList;
   openThread(item: ThreadListItem): void;
   refresh(): Promise<void>;
   markAllRead(): Promise<void>;

@@ -8,8 +8,8 @@ import { IconButton } from '@/components/IconButton';
 import { VIEW_APPEARANCE } from '@/components/mailViews';
 import { Screen, ScreenHeader, useBottomBarInset } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useLocalDrafts } from '@/hooks/useDrafts';
-import { hasPriorityView, useListSelection } from '@/hooks/useListSelection';
+import { isPriorityShown } from '@/db/listSources';
+import { useListSelection } from '@/hooks/useListSelection';
 import { useUnreadCounts } from '@/hooks/useMailboxes';
 import { useOutboxSummary } from '@/hooks/useOutbox';
 import { formatQuantity } from '@/lib/formatQuantity';
@@ -18,6 +18,7 @@ import { getAccountColor, maxFontScale, spacing, useTheme } from '@/theme';
 
 import { AccountFolders } from './AccountFolders';
 import { PaneRow } from './PaneRow';
+import { useDraftCount } from './useDraftCount';
 
 interface FoldersPaneProps {
   onShowAccounts(): void;
@@ -28,12 +29,15 @@ export function FoldersPane({ onShowAccounts, onShowList }: FoldersPaneProps): R
   const router = useRouter();
   const { colors } = useTheme();
   const bottomInset = useBottomBarInset();
-  const { selector, account, scopeAccounts, selectView, selectMailbox } = useListSelection();
+  const selection = useListSelection();
+  const { selector, account, scopeAccounts, selectView, selectMailbox } = selection;
   const allCounts = useUnreadCounts().data;
   const counts = account ? allCounts?.byAccount[account.id] : allCounts?.unified;
-  const localDraftCount = useLocalDrafts(account?.id ?? null).length;
+  const draftCount = useDraftCount(selection);
   const outbox = useOutboxSummary();
-  const views = MAIL_VIEWS.filter((view) => view !== 'priority' || hasPriorityView(scopeAccounts));
+  const views = MAIL_VIEWS.filter(
+    (view) => view !== 'priority' || scopeAccounts.some(isPriorityShown),
+  );
 
   return (
     <Screen style={{ backgroundColor: colors.surface }}>
@@ -84,7 +88,7 @@ export function FoldersPane({ onShowAccounts, onShowList }: FoldersPaneProps): R
             )}
             <PaneRow
               {...VIEW_APPEARANCE[view]}
-              count={(counts?.[view] ?? 0) + (view === 'drafts' ? localDraftCount : 0)}
+              count={view === 'drafts' ? draftCount : counts?.[view]}
               countNoun={view === 'drafts' ? 'saved' : 'unread'}
               isSelected={selector.view === view}
               onPress={() => {

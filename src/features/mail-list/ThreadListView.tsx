@@ -16,7 +16,7 @@ import { useHeldRows } from './heldRows';
 import { isGap, useListEntries, type ListEntry } from './listEntries';
 import { NewMailPill } from './NewMailPill';
 
-interface ThreadListProps {
+interface ThreadListViewProps {
   rows: ThreadListItem[];
   /** Null outside multi-select. */
   selectedIds: ReadonlySet<string> | null;
@@ -40,7 +40,7 @@ function getEntryType(entry: ListEntry): string {
   return isGap(entry) ? 'gap' : 'thread';
 }
 
-export function ThreadList({
+export function ThreadListView({
   rows,
   selectedIds,
   header,
@@ -48,7 +48,7 @@ export function ThreadList({
   placeholder,
   onRefresh,
   onEndReached,
-}: ThreadListProps): ReactElement {
+}: ThreadListViewProps): ReactElement {
   const { colors } = useTheme();
   const { swipeGroup } = useThreadListContext();
   const isMotionReduced = useReducedMotion();
