@@ -1,19 +1,20 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
-import type { Recipient } from './types';
+import type { Address } from '../mailTypes';
+import { foldText } from '../textMatches';
 
 const MAX_SUGGESTION_COUNT = 8;
 const SEND_WEIGHT = 3;
 const RECENCY_BONUS = 10;
 
-export interface RankableContact extends Recipient {
+export interface RankableContact extends Address {
   sendCount: number;
   receiveCount: number;
   lastUsedAt: number;
 }
 
 export interface RankedContact {
-  recipient: Recipient;
+  recipient: Address;
   foldedEmail: string;
   /** Each word of the name, preceded by a space. */
   foldedWords: string;
@@ -22,12 +23,8 @@ export interface RankedContact {
 // These letters have no canonical decomposition, so removing combining marks leaves them.
 const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', ß: 'ss' };
 
-function foldText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[øłđıæß]/g, (letter) => BASE_LETTERS[letter] ?? letter);
+function foldLetters(text: string): string {
+  return foldText(text).replace(/[øłđıæß]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 function splitWords(text: string): string[] {
@@ -47,8 +44,8 @@ export function rankContacts(contacts: RankableContact[], now: number): RankedCo
     )
     .map(({ name, email }) => ({
       recipient: { name, email },
-      foldedEmail: foldText(email),
-      foldedWords: ` ${splitWords(foldText(name ?? '')).join(' ')}`,
+      foldedEmail: foldLetters(email),
+      foldedWords: ` ${splitWords(foldLetters(name ?? '')).join(' ')}`,
     }));
 }
 
@@ -56,14 +53,14 @@ export function rankContacts(contacts: RankableContact[], now: number): RankedCo
 export function suggestContacts(
   contacts: RankedContact[],
   query: string,
-  excluded: Recipient[],
-): Recipient[] {
-  const foldedQuery = foldText(query.trim());
+  excluded: Address[],
+): Address[] {
+  const foldedQuery = foldLetters(query.trim());
   const wordPrefixes = splitWords(foldedQuery).map((word) => ` ${word}`);
   if (wordPrefixes.length === 0) return [];
   const excludedEmails = new Set(excluded.map(({ email }) => email.toLowerCase()));
 
-  const suggestions: Recipient[] = [];
+  const suggestions: Address[] = [];
   for (const { recipient, foldedEmail, foldedWords } of contacts) {
     const isMatch =
       foldedEmail.startsWith(foldedQuery) ||

@@ -1,6 +1,7 @@
 import { parseOneAddress } from 'email-addresses';
 
-import { RECIPIENT_FIELDS, type Recipient, type Recipients } from './types';
+import type { Address } from '../mailTypes';
+import { RECIPIENT_FIELDS, type RecipientField, type Recipients } from './types';
 
 const MAX_EMAIL_LENGTH = 254;
 const MAX_SEGMENT_LENGTH = 1000;
@@ -29,8 +30,8 @@ export function includesEmail(addresses: { email: string }[], email: string): bo
 }
 
 /** Keeps the first occurrence of each address, with the first name that any occurrence has. */
-export function deduplicateRecipients(recipients: Recipient[]): Recipient[] {
-  const recipientsByEmail = new Map<string, Recipient>();
+export function deduplicateRecipients(recipients: Address[]): Address[] {
+  const recipientsByEmail = new Map<string, Address>();
   for (const { name, email } of recipients) {
     const first = recipientsByEmail.get(email.toLowerCase());
     recipientsByEmail.set(email.toLowerCase(), {
@@ -41,11 +42,15 @@ export function deduplicateRecipients(recipients: Recipient[]): Recipient[] {
   return [...recipientsByEmail.values()];
 }
 
-export function listRecipients(recipients: Recipients): Recipient[] {
+export function listRecipients(recipients: Recipients): Address[] {
   return RECIPIENT_FIELDS.flatMap((field) => recipients[field]);
 }
 
-export function formatRecipient({ name, email }: Recipient): string {
+export function mapRecipients(getAddresses: (field: RecipientField) => Address[]): Recipients {
+  return { to: getAddresses('to'), cc: getAddresses('cc'), bcc: getAddresses('bcc') };
+}
+
+export function formatRecipient({ name, email }: Address): string {
   if (!name) return email;
   return SEPARATOR.test(name) ? `"${name}" <${email}>` : `${name} <${email}>`;
 }
@@ -55,8 +60,8 @@ function trimPunctuation(text: string): string {
 }
 
 /** Reads text that is not RFC 5322, such as addresses separated only by spaces. */
-function parseLooseSegment(segment: string): Recipient[] {
-  const recipients: Recipient[] = [];
+function parseLooseSegment(segment: string): Address[] {
+  const recipients: Address[] = [];
   const remainder = segment.replace(
     NAME_AND_ADDRESS,
     (match, prefix: string, bracket: string, address: string) => {
@@ -75,7 +80,7 @@ function parseLooseSegment(segment: string): Recipient[] {
   return unparsedText ? [...recipients, { name: null, email: unparsedText }] : recipients;
 }
 
-function parseSegment(segment: string): Recipient[] {
+function parseSegment(segment: string): Address[] {
   const isParsable = segment.includes('<') && segment.length <= MAX_SEGMENT_LENGTH;
   const mailbox = isParsable ? parseOneAddress({ input: segment, rfc6532: true }) : null;
   return mailbox?.type === 'mailbox'
@@ -84,7 +89,7 @@ function parseSegment(segment: string): Recipient[] {
 }
 
 /** Parses a typed or pasted list. Text that is no address is kept, as an invalid recipient. */
-export function parseRecipients(text: string): Recipient[] {
+export function parseRecipients(text: string): Address[] {
   const cleanText = text
     .normalize('NFC')
     .replace(INVISIBLE_CHARACTERS, '')

@@ -1,10 +1,11 @@
 import {
+  addRecipients,
   getForwardSubject,
   getReplyAllAdditions,
   getReplyRecipients,
   getReplySubject,
   getThreadingHeaders,
-  switchReplyMode,
+  removeRecipients,
 } from './reply';
 
 const createRecipient = (localPart: string) => ({ name: null, email: `${localPart}@a.test` });
@@ -47,11 +48,13 @@ describe('getReplyRecipients', () => {
   });
 });
 
-describe('switchReplyMode', () => {
-  const additions = getReplyAllAdditions(getReplyRecipients(original, ownAddresses));
+describe('switching between reply and reply-all', () => {
+  const { reply, replyAll } = getReplyRecipients(original, ownAddresses);
 
   it('keeps an added recipient when switching to reply-all', () => {
-    const switched = switchReplyMode({ to: [maya, leo], cc: [], bcc: [] }, additions, 'replyAll');
+    const current = { to: [maya, leo], cc: [], bcc: [] };
+
+    const switched = addRecipients(current, getReplyAllAdditions(current, replyAll));
 
     expect(switched).toEqual({ to: [maya, leo, jonas], cc: [hana], bcc: [] });
   });
@@ -59,17 +62,13 @@ describe('switchReplyMode', () => {
   it('keeps an added recipient when switching to reply', () => {
     const current = { to: [maya, jonas], cc: [hana, leo], bcc: [] };
 
-    expect(switchReplyMode(current, additions, 'reply')).toEqual({
-      to: [maya],
-      cc: [leo],
-      bcc: [],
-    });
+    const switched = removeRecipients(current, getReplyAllAdditions(reply, replyAll));
+
+    expect(switched).toEqual({ to: [maya], cc: [leo], bcc: [] });
   });
 
   it('does not reveal a recipient who was moved to Bcc', () => {
-    const switched = switchReplyMode({ to: [maya], cc: [], bcc: [hana] }, additions, 'replyAll');
-
-    expect(switched.cc).toEqual([]);
+    expect(getReplyAllAdditions({ to: [maya], cc: [], bcc: [hana] }, replyAll).cc).toEqual([]);
   });
 });
 

@@ -1,13 +1,14 @@
-import { deduplicateRecipients, includesEmail, listRecipients } from './recipients';
-import type { Recipient, Recipients } from './types';
+import type { Address } from '../mailTypes';
+import { deduplicateRecipients, includesEmail, listRecipients, mapRecipients } from './recipients';
+import type { Recipients } from './types';
 
 const MAX_REFERENCE_COUNT = 20;
 
 export interface OriginalAddresses {
-  sender: Recipient;
-  replyTo: Recipient[];
-  to: Recipient[];
-  cc: Recipient[];
+  sender: Address;
+  replyTo: Address[];
+  to: Address[];
+  cc: Address[];
 }
 
 export interface ReplyRecipients {
@@ -20,7 +21,7 @@ export interface ThreadingHeaders {
   references: string[];
 }
 
-function excludeAddresses(recipients: Recipient[], excluded: { email: string }[]): Recipient[] {
+function excludeAddresses(recipients: Address[], excluded: { email: string }[]): Address[] {
   const remaining = recipients.filter(({ email }) => email && !includesEmail(excluded, email));
   return deduplicateRecipients(remaining);
 }
@@ -44,22 +45,22 @@ export function getReplyRecipients(
   return { reply: { to, cc: [], bcc: [] }, replyAll: { to: allTo, cc: allCc, bcc: [] } };
 }
 
-/** The people whom reply-all adds to a reply. */
-export function getReplyAllAdditions({ reply, replyAll }: ReplyRecipients): Recipients {
-  return { ...replyAll, to: excludeAddresses(replyAll.to, reply.to) };
+/** The people in `replyAll` whom `current` does not have in any field. */
+export function getReplyAllAdditions(current: Recipients, replyAll: Recipients): Recipients {
+  const present = listRecipients(current);
+  return {
+    to: excludeAddresses(replyAll.to, present),
+    cc: excludeAddresses(replyAll.cc, present),
+    bcc: [],
+  };
 }
 
-/** Adds or removes only `additions`, so that the user's own changes stay. */
-export function switchReplyMode(
-  current: Recipients,
-  additions: Recipients,
-  mode: 'reply' | 'replyAll',
-): Recipients {
-  const updateField = (field: 'to' | 'cc'): Recipient[] =>
-    mode === 'replyAll'
-      ? [...current[field], ...excludeAddresses(additions[field], listRecipients(current))]
-      : excludeAddresses(current[field], additions[field]);
-  return { to: updateField('to'), cc: updateField('cc'), bcc: current.bcc };
+export function addRecipients(current: Recipients, added: Recipients): Recipients {
+  return mapRecipients((field) => deduplicateRecipients([...current[field], ...added[field]]));
+}
+
+export function removeRecipients(current: Recipients, removed: Recipients): Recipients {
+  return mapRecipients((field) => excludeAddresses(current[field], removed[field]));
 }
 
 export function getReplySubject(subject: string): string {

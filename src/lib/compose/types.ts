@@ -1,13 +1,10 @@
-export interface Recipient {
-  name: string | null;
-  email: string;
-}
+import type { Address } from '../mailTypes';
 
 export const RECIPIENT_FIELDS = ['to', 'cc', 'bcc'] as const;
 
 export type RecipientField = (typeof RECIPIENT_FIELDS)[number];
 
-export type Recipients = Record<RecipientField, Recipient[]>;
+export type Recipients = Record<RecipientField, Address[]>;
 
 /** An address that an account can send from: its own, or an alias. */
 export interface Identity {
@@ -34,6 +31,7 @@ export interface DraftAttachment {
 export interface Quote {
   text: string;
   html: string | null;
+  hasRemoteContent: boolean;
 }
 
 export type ComposeMode = 'new' | 'reply' | 'replyAll' | 'forward';
@@ -42,7 +40,7 @@ export type ComposeMode = 'new' | 'reply' | 'replyAll' | 'forward';
 export interface DraftContent extends Recipients {
   mode: ComposeMode;
   accountId: string;
-  sender: Recipient;
+  sender: Address;
   subject: string;
   body: string;
   signature: string;

@@ -1,0 +1,118 @@
+import { getAccount } from '@/db/accounts';
+import { insertDraft } from '@/db/drafts';
+import { findMailboxByRole } from '@/db/mailboxes';
+import { listMessageStates } from '@/db/messages';
+import type { Draft, SendResult } from '@/db/schema/drafts';
+import type { Mailbox } from '@/db/schema/mailboxes';
+import { includesEmail, mapRecipients } from '@/lib/compose/recipients';
+
+import { createMailbox } from '../actions/createMailbox';
+import { archiveThreads, MissingMailboxError } from '../actions/threadActions';
+import { runInBackground, type MailContext } from '../context';
+import {
+  deleteLocalDraft,
+  deleteServerCopy,
+  EDITING_FIELDS,
+  updateDraft,
+} from '../drafts/draftCommands';
+import { importDraftFile } from '../drafts/draftFiles';
+import { syncAccount } from '../syncAccount';
+import { appendMessage } from './appendMessage';
+import { getBackoffFields } from './backoff';
+import { createSubmission, getSubmission } from './outboxCommands';
+import { buildOutgoingMessage, findUploadFiles } from './outgoingMessage';
+import { storeSentCopy } from './storeSentCopy';
+
+/** Returns undefined before the account's first sync, when its mailboxes are not known. */
+async function ensureSentMailbox(
+  context: MailContext,
+  accountId: string,
+): Promise<Mailbox | undefined> {
+  const mailbox = await findMailboxByRole(context.db, accountId, 'SENT');
+  if (mailbox || !(await findMailboxByRole(context.db, accountId, 'INBOX'))) return mailbox;
+  return createMailbox(context, accountId, 'Sent', 'SENT');
+}
+
+async function archiveMessages(context: MailContext, messageIds: string[]): Promise<void> {
+  const messages = await listMessageStates(context.db, messageIds);
+  if (messages.length === 0) return;
+  const threadIds = [...new Set(messages.map((message) => message.threadId))];
+  try {
+    await archiveThreads(context, { threadIds, messageIds });
+  } catch (error) {
+    // The Archive mailbox was deleted after the user tapped Send. The thread stays in the Inbox.
+    if (!(error instanceof MissingMailboxError)) throw error;
+  }
+}
+
+/** Leaves a failed message in the outbox that is addressed only to the refused recipients. */
+async function storeRefusedCopy(
+  context: MailContext,
+  draft: Draft,
+  refusedRecipients: string[],
+): Promise<void> {
+  const { services } = context;
+  const id = `${draft.id}-refused`;
+  const refusedAddresses = refusedRecipients.map((email) => ({ email }));
+  const attachments = await Promise.all(
+    draft.attachments.map(async (attachment) => ({
+      ...attachment,
+      ...(attachment.path &&
+        (await importDraftFile(services, id, services.files.getUri(attachment.path)))),
+    })),
+  );
+  await insertDraft(context.db, {
+    ...draft,
+    ...EDITING_FIELDS,
+    ...mapRecipients((field) =>
+      draft[field].filter(({ email }) => includesEmail(refusedAddresses, email)),
+    ),
+    id,
+    attachments,
+    serverMessageId: null,
+    state: 'FAILED',
+    submission: createSubmission(context, draft),
+    error: { code: 'partly_delivered', host: null, refusedRecipients },
+  });
+}
+
+/** Each step is safe to repeat, because the app can be killed between any two. */
+async function recordSend(
+  context: MailContext,
+  draft: Draft,
+  result: SendResult,
+  sentMailbox: Mailbox,
+): Promise<void> {
+  if (result.refusedRecipients.length > 0) {
+    await storeRefusedCopy(context, draft, result.refusedRecipients);
+  }
+  await storeSentCopy(context, draft, sentMailbox);
+  await deleteServerCopy(context, draft.serverMessageId);
+  await archiveMessages(context, getSubmission(draft).archiveMessageIds);
+  await updateDraft(context, draft.id, { result: { ...result, isRecorded: true } });
+}
+
+/** Finishes a SENT draft. It is deleted only once the server's Sent mailbox has its copy. */
+export async function completeSend(context: MailContext, draft: Draft): Promise<void> {
+  const { result } = draft;
+  if (!result) throw new Error(`Draft ${draft.id} is SENT and has no result.`);
+  const account = await getAccount(context.db, draft.accountId);
+  const sentMailbox = await ensureSentMailbox(context, account.id);
+  if (sentMailbox && !result.isRecorded) await recordSend(context, draft, result, sentMailbox);
+
+  const needsAppend = result.sentCopy === 'not_stored' && account.capabilities.hasServerMailboxes;
+  if (!sentMailbox || (needsAppend && sentMailbox.isLocal)) {
+    await updateDraft(context, draft.id, getBackoffFields(draft, context.services.clock.now()));
+    return;
+  }
+
+  const files = needsAppend && (await findUploadFiles(context.services.files, draft));
+  if (files) {
+    const message = buildOutgoingMessage(draft, getSubmission(draft));
+    await appendMessage(context, sentMailbox, message, files);
+  }
+  await deleteLocalDraft(context, draft.id);
+  if (!sentMailbox.isLocal) {
+    runInBackground(syncAccount(context, account.id, { mailboxIds: [sentMailbox.id] }));
+  }
+}
