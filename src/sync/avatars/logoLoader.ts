@@ -1,6 +1,7 @@
 import { GatewayError } from '@/api/errors';
 import { MAX_DOMAINS_PER_REQUEST, requestLogos, watchLogos } from '@/api/logos';
 import { listUnexpiredLogoDomains } from '@/db/brandLogos';
+import { splitIntoChunks } from '@/lib/collections';
 import type { Unsubscribe } from '@/services/types';
 
 import { runInBackground, type MailContext } from '../context';
@@ -47,8 +48,7 @@ export class LogoLoader {
 
     const domains = await this.listMissingDomains();
     try {
-      for (let start = 0; start < domains.length; start += MAX_DOMAINS_PER_REQUEST) {
-        const batch = domains.slice(start, start + MAX_DOMAINS_PER_REQUEST);
+      for (const batch of splitIntoChunks(domains, MAX_DOMAINS_PER_REQUEST)) {
         const { results, pendingDomains } = await requestLogos(gateway, batch);
         if (pendingDomains.length > 0) this.watchDomains(pendingDomains);
         await storeLogos(this.context, results);
