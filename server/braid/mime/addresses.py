@@ -24,7 +24,7 @@ _TOKEN = re.compile(
     | %b
     | (?P<separator>[,;])
     | (?P<colon>:)
-    | (?P<text>[^"<(,;:=]++|.)"""
+    | (?P<text>[^"<(,;:=\\]++|\\?.)"""
     % (ENCODED_WORD_PATTERN.encode(), _COMMENT_PATTERN),
     re.VERBOSE | re.DOTALL,
 )
@@ -83,13 +83,11 @@ def _build_address(mailbox: _Mailbox) -> Address:
         name = decode_header_text(mailbox.phrase)
     elif mailbox.has_address:
         email = _extract_email(mailbox.source)
-        name, _, _ = decode_header_text(mailbox.phrase).rpartition(email or "@")
+        name = decode_header_text(mailbox.phrase).rpartition(email or "@")[0].strip(" <")
     else:
         email = ""
         name = decode_header_text(mailbox.phrase)
-    return Address(
-        name=name.strip(" <") or decode_header_text(mailbox.comment) or None, email=email
-    )
+    return Address(name=name or decode_header_text(mailbox.comment) or None, email=email)
 
 
 def _extract_email(value: bytes) -> str:

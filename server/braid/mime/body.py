@@ -5,11 +5,11 @@ from collections import Counter
 from collections.abc import Callable, Mapping, Sequence
 from html import escape
 
+from braid.mime.html_limits import check_html_limits
 from braid.mime.html_text import convert_html_to_text
 from braid.mime.limits import MAX_BODY_BYTES, MAX_INLINE_IMAGE_BYTES, check_size
 from braid.mime.part_text import decode_part_text
 from braid.mime.sanitizer import (
-    check_html_depth,
     has_remote_content,
     list_content_id_references,
     normalize_content_id,
@@ -37,7 +37,9 @@ def build_message_body(body: BodyParts, load_parts: PartLoader) -> MessageBody:
     text_parts = list({part.part_id: part for part in body.text_parts + body.html_parts}.values())
     check_size("body size", sum(part.encoded_size for part in text_parts), MAX_BODY_BYTES)
     contents = dict(load_parts(text_parts + body.inline_images)) if text_parts else {}
-    texts = {part.part_id: decode_part_text(part, contents[part.part_id]) for part in text_parts}
+    texts = {
+        part.part_id: decode_part_text(part, _decode_content(part, contents)) for part in text_parts
+    }
 
     body_html = None
     if body.html_parts:
@@ -63,7 +65,7 @@ def _convert_to_html(part: MimePart, text: str) -> str:
 def _convert_to_text(part: MimePart, text: str) -> str:
     if part.mime_type != HTML_MIME_TYPE:
         return text
-    check_html_depth(text)
+    check_html_limits(text)
     return convert_html_to_text(text)
 
 
@@ -83,7 +85,7 @@ def _build_html(
     images = body.inline_images + attached_images
     embedded_size = sum(part.decoded_size * reference_counts[_get_key(part)] for part in images)
     check_size("embedded image size", embedded_size, _MAX_EMBEDDED_IMAGE_BYTES)
-    image_urls = {_get_key(part): _build_data_url(part, contents[part.part_id]) for part in images}
+    image_urls = {_get_key(part): _build_data_url(part, contents) for part in images}
 
     # An inline image has no attachment chip, so one that the HTML omits follows the text.
     unreferenced_images = [
@@ -99,6 +101,10 @@ def _get_key(part: MimePart) -> str:
     return normalize_content_id(part.bare_content_id)
 
 
-def _build_data_url(part: MimePart, encoded_content: bytes) -> str:
-    content = decode_transfer_encoding(encoded_content, part.transfer_encoding)
+def _decode_content(part: MimePart, contents: Mapping[str, bytes]) -> bytes:
+    return decode_transfer_encoding(contents[part.part_id], part.transfer_encoding)
+
+
+def _build_data_url(part: MimePart, contents: Mapping[str, bytes]) -> str:
+    content = _decode_content(part, contents)
     return f"data:{part.effective_mime_type};base64,{base64.b64encode(content).decode()}"

@@ -16,6 +16,8 @@ MAX_HEADER_BYTES = 256 * 1024
 MAX_MIME_DEPTH = 32
 MAX_PART_COUNT = 1000
 MAX_HTML_DEPTH = 2000
+MAX_HTML_TAG_COUNT = 200_000
+MAX_HTML_ATTRIBUTE_COUNT = 1000
 
 
 def check_size(name: str, value: int, limit: int) -> None:

@@ -5,16 +5,14 @@ import re
 from braid.mime.charsets import decode_text
 from braid.mime.selection import HTML_MIME_TYPE
 from braid.mime.structure import MimePart
-from braid.mime.transfer_encoding import decode_transfer_encoding
 
 _META_CHARSET = re.compile(rb"""<meta[^<>]{0,200}?charset\s*=\s*["']?([\w-]+)""", re.IGNORECASE)
 _META_SEARCH_BYTES = 2048
 _SIGNATURE_SEPARATOR = "-- "
 
 
-def decode_part_text(part: MimePart, encoded_content: bytes) -> str:
-    """Returns the text with LF line endings, and format=flowed paragraphs on one line each."""
-    content = decode_transfer_encoding(encoded_content, part.transfer_encoding)
+def decode_part_text(part: MimePart, content: bytes) -> str:
+    """Converts transfer-decoded `content` to LF-ended lines, one per format=flowed paragraph."""
     text = decode_text(content, _get_declared_charset(part, content))
     text = text.replace("\r\n", "\n").replace("\r", "\n")
     if part.mime_type == "text/plain" and part.parameters.get("format", "").lower() == "flowed":

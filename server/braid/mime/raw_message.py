@@ -7,7 +7,7 @@ the bytes of an attached message.
 import re
 from dataclasses import dataclass, replace
 
-from braid.mime.header_text import get_first_value, parse_header_fields
+from braid.mime.header_text import HeaderFields, get_first_value, parse_header_fields
 from braid.mime.limits import (
     MAX_MESSAGE_BYTES,
     MAX_MIME_DEPTH,
@@ -50,19 +50,17 @@ def split_message(raw_message: bytes) -> SplitMessage:
     return SplitMessage(split_header_block(raw_message)[0], root, contents)
 
 
-def _split_entity(
-    entity: bytes, path: tuple[int, ...], default_mime_type: str, contents: dict[str, bytes]
+def parse_part_headers(
+    fields: HeaderFields, part_id: str, default_mime_type: str = "text/plain"
 ) -> MimePart:
-    check_depth("MIME depth", len(path), MAX_MIME_DEPTH)
-    header_block, body = split_header_block(entity)
-    fields = parse_header_fields(header_block)
+    """Returns the part that `fields` describe, without its size or children."""
     mime_type, pairs = split_parameterized_value(get_first_value(fields, "content-type"))
     disposition, disposition_pairs = split_parameterized_value(
         get_first_value(fields, "content-disposition")
     )
     encoding, _ = split_parameterized_value(get_first_value(fields, "content-transfer-encoding"))
-    part = MimePart(
-        part_id=".".join(map(str, path)),
+    return MimePart(
+        part_id=part_id,
         mime_type=mime_type if "/" in mime_type else default_mime_type,
         parameters=decode_parameters(pairs),
         disposition=disposition,
@@ -71,9 +69,25 @@ def _split_entity(
         content_id=get_first_value(fields, "content-id").decode("latin-1"),
     )
 
+
+def _get_boundary(fields: HeaderFields) -> bytes:
+    """Returns the raw value: decoding would change one that resembles an encoded word."""
+    _, pairs = split_parameterized_value(get_first_value(fields, "content-type"))
+    raw_boundary = next((value for name, value in pairs if name.lower() == b"boundary"), b"")
+    return raw_boundary or decode_parameters(pairs).get("boundary", "").encode()
+
+
+def _split_entity(
+    entity: bytes, path: tuple[int, ...], default_mime_type: str, contents: dict[str, bytes]
+) -> MimePart:
+    check_depth("MIME depth", len(path), MAX_MIME_DEPTH)
+    header_block, body = split_header_block(entity)
+    fields = parse_header_fields(header_block)
+    part = parse_part_headers(fields, ".".join(map(str, path)), default_mime_type)
+
     if part.is_multipart:
-        boundary = next((value for name, value in pairs if name.lower() == b"boundary"), b"")
-        child_mime_type = "message/rfc822" if mime_type == "multipart/digest" else "text/plain"
+        boundary = _get_boundary(fields)
+        child_mime_type = "message/rfc822" if part.mime_type == "multipart/digest" else "text/plain"
         children = tuple(
             _split_entity(child, (*path, number), child_mime_type, contents)
             for number, child in enumerate(_split_multipart_body(body, boundary), start=1)

@@ -4,7 +4,6 @@ Remote URLs stay in the result. The app's content security policy blocks them un
 """
 
 import re
-from collections import Counter
 from collections.abc import Mapping
 from functools import partial
 from html import escape
@@ -13,7 +12,7 @@ from urllib.parse import unquote
 import nh3
 from selectolax.lexbor import LexborHTMLParser
 
-from braid.mime.limits import MAX_HTML_DEPTH, check_depth
+from braid.mime.html_limits import check_html_limits
 
 _TAGS = (nh3.ALLOWED_TAGS - {"map", "area"}) | {
     *("address", "big", "font", "main", "section", "style", "tfoot", "picture")
@@ -42,12 +41,6 @@ _ATTRIBUTES = {
 _LINK_SCHEMES = {"http", "https", "mailto", "tel"}
 _IMAGE_SCHEMES = {"http", "https", "cid", "data"}
 
-_TAG = re.compile(r"<(/?)([a-zA-Z][^\s/<>]*)")
-# Void elements, and elements that the next one closes.
-_NON_NESTING_TAGS = {
-    *("br", "img", "hr", "meta", "link", "input", "col", "area", "wbr"),
-    *("p", "li", "dt", "dd", "tr", "td", "th", "option"),
-}
 _CSS_CID_URL = re.compile(r"""url\(\s*["']?cid:([^"')\s]+)["']?\s*\)""", re.IGNORECASE)
 _CID_URL = re.compile(r"""cid:([^"'()<>\s]+)""", re.IGNORECASE)
 _REMOTE_URL = re.compile(
@@ -60,9 +53,9 @@ def sanitize_html(html: str, image_urls: Mapping[str, str] | None = None) -> str
     """Returns a fragment without scripts, forms, frames or event handlers.
 
     `image_urls` maps each normalized Content-ID to the data: URL that replaces its cid: URL.
-    Raises MIME_DEPTH_EXCEEDED for markup that is nested too deeply.
+    Raises MIME_DEPTH_EXCEEDED or SIZE_LIMIT_EXCEEDED for markup past the limits.
     """
-    check_html_depth(html)
+    check_html_limits(html)
     return nh3.clean(
         _convert_to_fragment(html),
         tags=_TAGS,
@@ -84,20 +77,6 @@ def normalize_content_id(content_id: str) -> str:
 def list_content_id_references(html: str) -> list[str]:
     """Returns the normalized Content-ID of every cid: URL, with repeats."""
     return [normalize_content_id(content_id) for content_id in _CID_URL.findall(html)]
-
-
-def check_html_depth(html: str) -> None:
-    """Estimates the depth from the tags, because parsing takes time quadratic in the depth."""
-    open_counts: Counter[str] = Counter()
-    depth = 0
-    for tag in _TAG.finditer(html):
-        name = tag[2].lower()
-        if name in _NON_NESTING_TAGS or (tag[1] and not open_counts[name]):
-            continue
-        depth_change = -1 if tag[1] else 1
-        open_counts[name] += depth_change
-        depth += depth_change
-        check_depth("HTML depth", depth, MAX_HTML_DEPTH)
 
 
 def _convert_to_fragment(html: str) -> str:

@@ -74,8 +74,10 @@ def select_parts(root: MimePart) -> PartSelection:
     leaves = list(_iterate_leaves(root, None, 0))
     check_size("part count", len(leaves), MAX_PART_COUNT)
 
-    text_parts = _collect_body_parts(root, prefers_html=False)
-    html_parts = _collect_body_parts(root, prefers_html=True)
+    # Some mailers name the body. It is then displayed, and also listed as an attachment.
+    named_texts = [part for part, _ in leaves[:1] if _is_inline_text(part) and part.filename]
+    text_parts = _collect_body_parts(root, prefers_html=False) or named_texts
+    html_parts = _collect_body_parts(root, prefers_html=True) or named_texts
     if not _contains_html(html_parts):
         html_parts = []
 
@@ -102,10 +104,13 @@ def _iterate_leaves(
         yield from _iterate_leaves(child, part, depth + 1)
 
 
+def _is_inline_text(part: MimePart) -> bool:
+    is_text = part.mime_type == HTML_MIME_TYPE or part.mime_type in _PLAIN_MIME_TYPES
+    return is_text and part.disposition != "attachment"
+
+
 def _is_body_text(part: MimePart) -> bool:
-    if part.mime_type != HTML_MIME_TYPE and part.mime_type not in _PLAIN_MIME_TYPES:
-        return False
-    return part.disposition != "attachment" and not part.filename
+    return _is_inline_text(part) and not part.filename
 
 
 def _is_attachment(part: MimePart) -> bool:

@@ -8,6 +8,7 @@ from braid.mime.html_text import convert_html_to_text
 from braid.mime.part_text import decode_part_text
 from braid.mime.selection import HTML_MIME_TYPE
 from braid.mime.structure import MimePart
+from braid.mime.transfer_encoding import decode_transfer_encoding
 
 SNIPPET_LENGTH = 200
 
@@ -15,6 +16,10 @@ _PLAIN_SOURCE_BYTES = 2048
 # The text of a newsletter starts after its style sheets.
 _HTML_SOURCE_BYTES = 24 * 1024
 _MAX_SOURCE_LENGTH = 4096
+
+# What a partial fetch can leave at the end: part of a UTF-8 character, then part of an escape.
+_CUT_SEQUENCE = re.compile(rb"(?:[\xc0-\xff][\x80-\xbf]{0,3})?(?:=[0-9A-F]?)?\Z")
+_TAIL_BYTES = 6
 
 _HISTORY_START = re.compile(
     r"""^(?: --[ ]$ | _{20,}\s*\n\s*\*?\w{2,12}[ ]?:
@@ -25,6 +30,7 @@ _HISTORY_START = re.compile(
     re.VERBOSE | re.MULTILINE | re.IGNORECASE,
 )
 _ARMOR_HEADER = re.compile(r"^-----BEGIN PGP SIGNED MESSAGE-----\n(?:Hash: .*\n)*", re.MULTILINE)
+_ATTRIBUTION_STARTS = ("On ", "Am ", "Le ", "El ", "Il ", "Op ")
 _ATTRIBUTION_END = re.compile(r"(?:wrote|writes|said|schrieb|écrit|escribió|scritto|schreef)\s*:$")
 _MARKUP = re.compile(
     r"""\[(?:image|cid):[^\]]{0,200}\]
@@ -32,7 +38,7 @@ _MARKUP = re.compile(
     | </?(?:html|head|body|div|p|br|span|table|tr|td|a|b|i|img|font)(?:\s[^<>]*)?/?>
     | [-=_*~\#]{3,}
     | &(?:nbsp|zwnj);
-    | [\u00ad\u034f\u200b\u2060\ufffc] | (?<!\w)[\u200c\u200e\u200f]""",
+    | [\u00ad\u034f\u200b\u2060\ufffc] | [\u200c\u200e\u200f](?!\w)""",
     re.VERBOSE,
 )
 
@@ -45,11 +51,10 @@ def get_snippet_source_size(part: MimePart) -> int:
 def build_snippet(part: MimePart, encoded_content: bytes) -> str:
     """Builds the snippet from the whole content of `part`, or from its leading bytes."""
     source_size = get_snippet_source_size(part)
-    source = encoded_content[:source_size]
-    if len(source) == source_size:
-        # Ends at a line, so that no character or quoted-printable escape is cut in half.
-        source = source.rpartition(b"\n")[0] or source
-    text = decode_part_text(part, source).rstrip("\ufffd")
+    content = decode_transfer_encoding(encoded_content[:source_size], part.transfer_encoding)
+    if len(encoded_content) >= source_size:
+        content = content[:-_TAIL_BYTES] + _CUT_SEQUENCE.sub(b"", content[-_TAIL_BYTES:])
+    text = decode_part_text(part, content).rstrip("\ufffd")
     return summarize_text(convert_html_to_text(text) if part.mime_type == HTML_MIME_TYPE else text)
 
 
@@ -80,4 +85,4 @@ def _is_attribution(lines: list[str]) -> bool:
     if line.endswith(":"):
         return next_line.startswith(">") or bool(_ATTRIBUTION_END.search(line))
     is_wrapped = next_line.endswith(":") and third_line.startswith(">") and len(next_line) < 50
-    return is_wrapped and line.startswith(("On ", "Am ", "Le ", "El ", "Il ", "Op "))
+    return is_wrapped and (line.startswith(_ATTRIBUTION_STARTS) or line.endswith("<"))

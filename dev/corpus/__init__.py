@@ -1,0 +1,1 @@
+"""Runs a directory of messages through Dovecot and the HTTP API."""
