@@ -1,4 +1,4 @@
-import { asc, eq } from 'drizzle-orm';
+import { asc, eq, type Column } from 'drizzle-orm';
 
 import type { MailScope } from '@/lib/mailTypes';
 
@@ -34,11 +34,27 @@ export function isAccountInScope(account: Account, scope: MailScope): boolean {
   return scope.kind === 'unified' ? account.includeInUnifiedInbox : account.id === scope.accountId;
 }
 
-/** Returns the address of every account and alias, in lower case. */
-export async function listOwnAddresses(db: Queryable): Promise<Set<string>> {
+/** Returns the addresses and aliases of one account or of all, in lower case. */
+export async function listOwnAddresses(db: Queryable, accountId?: string): Promise<Set<string>> {
+  const matchAccount = (column: Column) => (accountId ? eq(column, accountId) : undefined);
   const rows = await db
     .select({ email: accounts.email })
     .from(accounts)
-    .union(db.select({ email: aliases.email }).from(aliases));
+    .where(matchAccount(accounts.id))
+    .union(
+      db.select({ email: aliases.email }).from(aliases).where(matchAccount(aliases.accountId)),
+    );
   return new Set(rows.map((row) => row.email.toLowerCase()));
+}
+
+export async function insertAccount(
+  db: Queryable,
+  account: typeof accounts.$inferInsert,
+): Promise<void> {
+  await db.insert(accounts).values(account);
+}
+
+/** Foreign keys cascade to everything that is stored for the account. */
+export async function deleteAccountRow(db: Queryable, accountId: string): Promise<void> {
+  await db.delete(accounts).where(eq(accounts.id, accountId));
 }

@@ -1,7 +1,9 @@
 import { Mutex } from 'async-mutex';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
+import { splitIntoChunks } from '@/lib/collections';
 import type { DatabaseDriver, SqlValue } from '@/services/types';
 
 import { migrateDatabase } from './migrate';
@@ -28,6 +30,8 @@ function createQueryable(query: DatabaseDriver['query']): Queryable {
       // For `get`, Drizzle expects the row itself and undefined if there is none.
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     },
+    // Drizzle reads `casing` only from the third argument. The second is the batch callback.
+    undefined,
     { casing: 'snake_case' },
   );
 }
@@ -60,4 +64,18 @@ export function createDatabase(driver: DatabaseDriver): Database {
 /** Like `inArray`, with one bound parameter for any number of `values`. */
 export function inList(column: SQLWrapper, values: Iterable<string | number>): SQL {
   return sql`${column} in (select value from json_each(${JSON.stringify([...values])}))`;
+}
+
+// SQLite binds at most 32,766 parameters, and the widest table has about 30 columns.
+const MAX_ROWS_PER_INSERT = 500;
+
+/** Inserts any number of rows, and skips those that violate a uniqueness constraint. */
+export async function insertMissingRows<Table extends SQLiteTable>(
+  db: Queryable,
+  table: Table,
+  rows: Table['$inferInsert'][],
+): Promise<void> {
+  for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_INSERT)) {
+    await db.insert(table).values(chunk).onConflictDoNothing();
+  }
 }

@@ -1,12 +1,13 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData, type Query } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type Query, type QueryKey } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 
+import type { KeyValueStore, Unsubscribe } from '@/services/types';
+import { runInBackground, type MailContext } from '@/sync/context';
 import { QUERY_CACHE_KEY } from '@/sync/storageKeys';
-import type { KeyValueStore } from '@/services/types';
 
 export const THREAD_LIST_QUERY_KEY = ['mail', 'threadList'] as const;
 
@@ -23,14 +24,23 @@ export function createQueryClient(options: { gcTime?: number } = {}): QueryClien
   });
 }
 
-export async function invalidateTopic(queryClient: QueryClient, topic: string): Promise<void> {
+async function invalidateQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   // Invalidation does not restart a query's first fetch, which may have read before the write.
   await queryClient.cancelQueries({
-    queryKey: [topic],
+    queryKey,
     type: 'active',
     predicate: (query) => query.state.data === undefined,
   });
-  await queryClient.invalidateQueries({ queryKey: [topic] });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Refetches the queries whose key starts with a change's topic. */
+export function subscribeToChanges(queryClient: QueryClient, context: MailContext): Unsubscribe {
+  return context.changes.subscribe((topic) => {
+    const affectsEveryQuery = topic === 'accountDeletion';
+    if (affectsEveryQuery) queryClient.removeQueries({ type: 'inactive' });
+    runInBackground(invalidateQueries(queryClient, affectsEveryQuery ? [] : [topic]));
+  });
 }
 
 function isVisibleThreadList(query: Query): boolean {

@@ -34,6 +34,8 @@ export interface AccountError {
 /** One account, or every account that is included in All inboxes. */
 export type MailScope = { kind: 'unified' } | { kind: 'account'; accountId: string };
 
+export const UNIFIED_SCOPE: MailScope = { kind: 'unified' };
+
 export const MAIL_VIEWS = [
   'inbox',
   'priority',

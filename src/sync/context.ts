@@ -38,9 +38,12 @@ export interface MailContext {
   extensions: SyncExtension[];
   /**
    * Carries the topic of each committed write. Queries whose key starts with the topic refetch.
-   * The engine's topics are "accounts", "mail", "settings" and "pendingActions".
+   * The engine's topics are "accounts", "mail", "settings", "pendingActions", and
+   * "accountDeletion", which refetches every query.
    */
   changes: Emitter<string>;
+  /** Carries the id of an account that the scheduler should sync now. */
+  syncRequests: Emitter<string>;
   revertNotices: Emitter<RevertNotice>;
   /** By account id, while a sync that takes several pages runs. */
   syncProgress: StoreApi<Record<string, SyncProgress | undefined>>;
@@ -59,6 +62,7 @@ export function createMailContext(
     gateway: createGatewayClient(services),
     extensions,
     changes: createEmitter(),
+    syncRequests: createEmitter(),
     revertNotices: createEmitter(),
     syncProgress: createStore(() => ({})),
     runExclusive: (key, operation) => {

@@ -4,6 +4,14 @@ import type { MailboxRole } from '@/lib/mailTypes';
 
 import { accounts } from './accounts';
 
+export interface SearchProgress {
+  /** Every match since this time is stored. 0 after the last page. */
+  loadedSince: number;
+  nextBeforeUid: number | null;
+}
+
+type SearchProgressByView = Partial<Record<'unread' | 'starred', SearchProgress>>;
+
 export const mailboxes = sqliteTable(
   'mailboxes',
   {
@@ -24,6 +32,8 @@ export const mailboxes = sqliteTable(
     syncedSince: integer(),
     /** Unread messages on the server that are not stored on the phone. */
     unloadedUnreadCount: integer().notNull().default(0),
+    /** How far the server search for older unread and starred mail has paged. */
+    searchProgress: text({ mode: 'json' }).$type<SearchProgressByView>(),
     /** The UID set that the last MARK_ALL_SEEN action changed, kept for its undo. */
     lastMarkedUids: text({ mode: 'json' }).$type<string[]>(),
   },

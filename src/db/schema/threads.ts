@@ -64,7 +64,7 @@ export const threadListEntries = sqliteTable(
       table.threadId,
     ),
     index('thread_list_entries_unread')
-      .on(table.accountId, table.listKey, table.threadId)
+      .on(table.accountId, table.listKey, table.duplicateKey, table.threadId)
       .where(sql`is_unread = 1`),
     index('thread_list_entries_duplicate')
       .on(table.duplicateKey, table.listKey, table.accountId)

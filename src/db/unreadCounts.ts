@@ -1,0 +1,127 @@
+import { and, count, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+
+import { isUserRole } from '@/lib/mailboxRoles';
+import { MAIL_VIEWS, UNIFIED_SCOPE, type MailView } from '@/lib/mailTypes';
+import { ALL_THREADS_KEY, VIEW_BY_ROLE } from '@/lib/threadSummary';
+
+import { isAccountInScope, listAccounts } from './accounts';
+import { inList, type Queryable } from './database';
+import { isPriorityShown } from './listSources';
+import { listMailboxes } from './mailboxes';
+import { listPendingActions } from './pendingActions';
+import type { Mailbox } from './schema/mailboxes';
+import { threadListEntries } from './schema/threads';
+import { listMergedAccountIds } from './threadItems';
+
+/** By `MailView` or mailbox id. A list with nothing unread has no key. */
+export type CountsByList = Partial<Record<string, number>>;
+
+/** Stored unread threads, plus the unread messages that are only on the server. */
+export interface UnreadCounts {
+  unified: Partial<Record<MailView, number>>;
+  byAccount: Record<string, CountsByList>;
+}
+
+// A literal, because SQLite does not match a bound parameter to a partial index.
+const isUnread = sql`${threadListEntries.isUnread} = 1`;
+
+/** Returns, by mailbox id, the unloaded unread counts that are not 0 after the pending actions. */
+export async function getUnloadedUnreadCounts(db: Queryable): Promise<Map<string, number>> {
+  const clearedMailboxIds = new Set<string>();
+  for (const { payload } of await listPendingActions(db)) {
+    if (payload.kind === 'MARK_ALL_SEEN' && !payload.flaggedOnly) {
+      clearedMailboxIds.add(payload.mailboxId);
+    }
+    if (payload.kind === 'UNDO_MARK_ALL_SEEN') clearedMailboxIds.delete(payload.mailboxId);
+  }
+  const mailboxes = (await listMailboxes(db)).filter(
+    (mailbox) => mailbox.unloadedUnreadCount > 0 && !clearedMailboxIds.has(mailbox.id),
+  );
+  return new Map(mailboxes.map((mailbox) => [mailbox.id, mailbox.unloadedUnreadCount]));
+}
+
+function isUnreadInList(accountIds: string[], listKey: string): SQL | undefined {
+  return and(
+    isUnread,
+    inList(threadListEntries.accountId, accountIds),
+    eq(threadListEntries.listKey, listKey),
+  );
+}
+
+/** Counts the stored unread rows of one list. */
+export async function countUnreadRows(
+  db: Queryable,
+  list: { accountIds: string[]; listKey: string; mergesDuplicates: boolean },
+): Promise<number> {
+  const { duplicateKey, threadId } = threadListEntries;
+  const [row] = await db
+    .select({
+      rowCount: list.mergesDuplicates
+        ? sql<number>`count(distinct coalesce(${duplicateKey}, ${threadId}))`
+        : count(),
+    })
+    .from(threadListEntries)
+    .where(isUnreadInList(list.accountIds, list.listKey));
+  return row?.rowCount ?? 0;
+}
+
+/** Returns the unread threads of one list, newest first. */
+export async function listUnreadThreadIds(
+  db: Queryable,
+  accountIds: string[],
+  listKey: string,
+): Promise<string[]> {
+  const rows = await db
+    .select({ threadId: threadListEntries.threadId })
+    .from(threadListEntries)
+    .where(isUnreadInList(accountIds, listKey))
+    .orderBy(desc(threadListEntries.sortDate));
+  return rows.map((row) => row.threadId);
+}
+
+function listKeysOfMailbox(mailbox: Mailbox): string[] {
+  if (isUserRole(mailbox.role)) return [mailbox.id];
+  if (mailbox.role === 'INBOX') return ['inbox', 'unread'];
+  const view = VIEW_BY_ROLE[mailbox.role];
+  return view ? [view] : [];
+}
+
+function addCount(counts: CountsByList | undefined, listKey: string, addend: number): void {
+  if (counts && addend !== 0) counts[listKey] = (counts[listKey] ?? 0) + addend;
+}
+
+export async function getUnreadCounts(db: Queryable): Promise<UnreadCounts> {
+  const accounts = await listAccounts(db);
+  const unifiedAccounts = accounts.filter((account) => isAccountInScope(account, UNIFIED_SCOPE));
+  const byAccount = Object.fromEntries(accounts.map(({ id }) => [id, {} as CountsByList]));
+  const unified: CountsByList = {};
+
+  const { accountId, listKey } = threadListEntries;
+  const storedCounts = await db
+    .select({ accountId, listKey, threadCount: count() })
+    .from(threadListEntries)
+    .where(and(isUnread, ne(listKey, ALL_THREADS_KEY)))
+    .groupBy(accountId, listKey);
+  for (const row of storedCounts) addCount(byAccount[row.accountId], row.listKey, row.threadCount);
+
+  const mergesDuplicates = (await listMergedAccountIds(db, UNIFIED_SCOPE)).length > 0;
+  for (const view of MAIL_VIEWS) {
+    const accountIds = unifiedAccounts
+      .filter((account) => byAccount[account.id]?.[view])
+      .filter((account) => view !== 'priority' || isPriorityShown(account))
+      .map((account) => account.id);
+    if (accountIds.length === 0) continue;
+    unified[view] = await countUnreadRows(db, { accountIds, listKey: view, mergesDuplicates });
+  }
+
+  const unloadedCounts = await getUnloadedUnreadCounts(db);
+  for (const mailbox of await listMailboxes(db)) {
+    const unloadedCount = unloadedCounts.get(mailbox.id) ?? 0;
+    const isUnified = unifiedAccounts.some((account) => account.id === mailbox.accountId);
+    for (const key of listKeysOfMailbox(mailbox)) {
+      addCount(byAccount[mailbox.accountId], key, unloadedCount);
+      if (isUnified && key !== mailbox.id) addCount(unified, key, unloadedCount);
+    }
+  }
+  return { unified, byAccount };
+}

@@ -1,0 +1,30 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import { countPendingActions } from '@/db/pendingActions';
+import type { RevertNotice, SyncProgress } from '@/sync/context';
+
+import { useMailContext } from './useMailContext';
+
+export function useIsOnline(): boolean {
+  const { isOnline } = useMailContext().services;
+  return useSyncExternalStore(isOnline.subscribe, isOnline.getValue);
+}
+
+/** By account id, while a sync that takes several pages runs. */
+export function useSyncProgress(): Record<string, SyncProgress | undefined> {
+  return useStore(useMailContext().syncProgress);
+}
+
+export function useRevertNotices(listener: (notice: RevertNotice) => void): void {
+  const { revertNotices } = useMailContext();
+  const onNotice = useEffectEvent(listener);
+  useEffect(() => revertNotices.subscribe((notice) => onNotice(notice)), [revertNotices]);
+}
+
+export function usePendingActionCount(): number {
+  const { db } = useMailContext();
+  const query = useQuery({ queryKey: ['pendingActions'], queryFn: () => countPendingActions(db) });
+  return query.data ?? 0;
+}

@@ -1,0 +1,109 @@
+import { minutesToMilliseconds } from 'date-fns';
+
+import { requiresSignIn } from '@/api/errors';
+import { listAccounts } from '@/db/accounts';
+import { getSettings } from '@/db/settings';
+import type { Unsubscribe } from '@/services/types';
+
+import { findNextAction, flushPendingActions } from './actions/flush';
+import { runInBackground, type MailContext } from './context';
+import { purgeUnusedCredentials } from './credentialIndex';
+import { syncAccount } from './syncAccount';
+
+/** One timer per key. Setting a key replaces its timer. */
+function createTimers({ services }: MailContext) {
+  const cancelByKey = new Map<string, Unsubscribe>();
+  let isStopped = false;
+  return {
+    set(key: string, delayMs: number | null, operation: () => Promise<void>): void {
+      cancelByKey.get(key)?.();
+      if (isStopped || delayMs === null) return;
+      cancelByKey.set(
+        key,
+        services.clock.schedule(() => runInBackground(operation()), delayMs),
+      );
+    },
+    stop(): void {
+      isStopped = true;
+      cancelByKey.forEach((cancel) => cancel());
+    },
+  };
+}
+
+/**
+ * Fetches at launch, on foreground, on reconnect and at the chosen interval, and sends each
+ * pending action when it is due. Nothing is fetched in the background.
+ */
+export function startScheduler(context: MailContext): Unsubscribe {
+  const { db, services } = context;
+  const timers = createTimers(context);
+  const syncingAccountIds = new Set<string>();
+  let lastFetchAt = services.clock.now();
+
+  async function fetchAccount(accountId: string): Promise<void> {
+    if (syncingAccountIds.has(accountId)) return;
+    syncingAccountIds.add(accountId);
+    try {
+      await syncAccount(context, accountId);
+    } finally {
+      syncingAccountIds.delete(accountId);
+    }
+  }
+
+  async function scheduleFetch(): Promise<void> {
+    const intervalMs = minutesToMilliseconds((await getSettings(db)).fetchIntervalMin);
+    const delayMs = Math.max(0, lastFetchAt + intervalMs - services.clock.now());
+    timers.set('fetch', intervalMs > 0 ? delayMs : null, fetchAllAccounts);
+  }
+
+  async function fetchAllAccounts(): Promise<void> {
+    if (!services.isForeground.getValue()) return;
+    lastFetchAt = services.clock.now();
+    await scheduleFetch();
+    // Providers lock an account after repeated failed logins.
+    const accounts = (await listAccounts(db)).filter((a) => !requiresSignIn(a.lastError?.code));
+    await Promise.all(accounts.map((account) => fetchAccount(account.id)));
+  }
+
+  async function scheduleFlushes(): Promise<void> {
+    for (const { id } of await listAccounts(db)) {
+      const action = await findNextAction(context, id);
+      const delayMs = action ? Math.max(0, action.nextAttemptAt - services.clock.now()) : null;
+      timers.set(`flush:${id}`, delayMs, () => flushPendingActions(context, id));
+    }
+  }
+
+  function resume(isResumed: boolean): void {
+    if (!isResumed) return;
+    runInBackground(fetchAllAccounts());
+    runInBackground(scheduleFlushes());
+  }
+
+  const subscriptions = [
+    services.isForeground.subscribe(resume),
+    services.isOnline.subscribe(resume),
+    // Offline, lists also show the rows that were waiting for another account's older mail.
+    services.isOnline.subscribe(() => context.changes.emit('mail')),
+    context.syncRequests.subscribe((accountId) => runInBackground(syncAccount(context, accountId))),
+    context.changes.subscribe((topic) => {
+      if (topic === 'settings') runInBackground(scheduleFetch());
+      if (topic === 'pendingActions') runInBackground(scheduleFlushes());
+    }),
+  ];
+  resume(true);
+
+  return () => {
+    timers.stop();
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}
+
+/** Starts everything that runs while the app is open. The returned function stops it. */
+export function startEngine(context: MailContext): Unsubscribe {
+  runInBackground(purgeUnusedCredentials(context));
+  const stopFunctions = [
+    startScheduler(context),
+    ...context.extensions.map((extension) => extension.start?.(context)),
+  ];
+  return () => stopFunctions.forEach((stop) => stop?.());
+}
