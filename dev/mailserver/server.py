@@ -46,7 +46,7 @@ class MailServer:
     def connect_imap(self, user: MailUser) -> IMAPClient:
         """Returns a logged-in client, which acts as the user's other mail program."""
         client = IMAPClient(self.host, self.ports["imap"], ssl=False)
-        client.login(user.username, user.password)
+        client.plain_login(user.username, user.password)
         return client
 
 

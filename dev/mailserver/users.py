@@ -42,6 +42,9 @@ class UserDirectory:
         With `is_minimal`, IMAP advertises no extension after login, though all still work.
         """
         username = username or f"user-{secrets.token_hex(5)}@{DOMAIN}"
+        if self.has_user(username):
+            # Dovecot does not reread a user's file within the second of its last read.
+            time.sleep(1)
         home = self._root / "mail" / username
         for mailbox in ("", *mailboxes):
             for name in ("cur", "new", "tmp"):
