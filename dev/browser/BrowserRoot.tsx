@@ -9,8 +9,8 @@ import { DevMenu } from './DevMenu';
 
 const MIN_FRAMED_WINDOW_WIDTH = 720;
 
-const isStandalone = window.parent === window && !window.braidTestOptions;
-const needsFrame = isStandalone && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH;
+const hasDevMenu = window.parent === window && window.braidTestOptions?.hasDevMenu !== false;
+const needsFrame = hasDevMenu && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH;
 const pendingPreview = needsFrame ? null : createPreview();
 
 /** Loads this page again in an iframe, so that the app measures a phone-sized window. */
@@ -44,7 +44,7 @@ function PhoneScreen({ preview }: { preview: Promise<Preview> }): ReactNode {
         <BatteryFull color="white" size={24} />
       </div>
       <div className="home-indicator" />
-      {isStandalone && (
+      {hasDevMenu && (
         <details className="dev-menu-dropdown">
           <summary>Dev menu</summary>
           <DevMenu getCommands={() => window.braid} />

@@ -18,7 +18,7 @@ declare global {
   interface Window {
     /** Exists once the app has started. */
     braid: PreviewBridge;
-    /** Set by the e2e tests before the page loads. Hides the frame and the dev menu. */
-    braidTestOptions?: { gatewayUrl: string };
+    /** Set by the e2e tests before the page loads. */
+    braidTestOptions?: { gatewayUrl: string; hasDevMenu: boolean };
   }
 }

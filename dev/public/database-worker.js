@@ -1,6 +1,5 @@
 // Runs SQLite for the browser preview. Metro cannot bundle sqlite-wasm, so this file is static.
-// eslint-disable-next-line import/no-unresolved -- copySqliteFiles creates the file at start-up.
-import initializeSqlite from './sqlite/index.mjs';
+const SQLITE_MODULE_URL = '/sqlite/index.mjs';
 
 /** OPFS handles are exclusive, so a reloaded page waits until the previous worker has ended. */
 function acquireDatabaseLock() {
@@ -13,9 +12,13 @@ function acquireDatabaseLock() {
 }
 
 async function openDatabase() {
+  const { default: initializeSqlite } = await import(SQLITE_MODULE_URL);
   const [sqlite] = await Promise.all([initializeSqlite(), acquireDatabaseLock()]);
   const pool = await sqlite.installOpfsSAHPoolVfs({ clearOnInit: location.search === '?clear' });
-  return new pool.OpfsSAHPoolDb('/braid.db');
+  const database = new pool.OpfsSAHPoolDb('/braid.db');
+  // Without shared memory, WAL mode requires an exclusive lock.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  return database;
 }
 
 const pendingDatabase = openDatabase();

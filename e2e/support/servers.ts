@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import { randomUUID } from 'node:crypto';
 
 import { test as base } from '@playwright/test';
