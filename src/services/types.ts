@@ -55,6 +55,8 @@ export interface FileService {
   getSize(path: string): Promise<number | null>;
   importFile(sourceUri: string, path: string): Promise<void>;
   writeBase64(path: string, contentBase64: string): Promise<void>;
+  /** Returns the content of a bundled asset, given the value of its import. */
+  readAssetBase64(assetModule: number): Promise<string>;
   /** Removes a file or a directory tree, if it exists. */
   remove(path: string): Promise<void>;
   /** Stores a 2xx response at `path` and returns an empty body; returns any other response. */

@@ -4,12 +4,14 @@ import { getAccount } from '@/db/accounts';
 import type { Account } from '@/db/schema/accounts';
 
 import type { MailContext } from './context';
+import { refreshAccessToken, type OAuthGrant } from './oauth';
+
+const TOKEN_EXPIRY_MARGIN_MS = 60_000;
 
 export interface Credential {
   /** The password or the OAuth access token. */
   secret: string;
-  refreshToken?: string;
-  expiresAt?: number;
+  oauth?: OAuthGrant;
 }
 
 export type ServerSettings = Pick<
@@ -67,13 +69,48 @@ export function writeCredential(
   return context.services.credentials.setItem(credentialRef, JSON.stringify(credential));
 }
 
-/** Runs `request` with the account's credential. Every mail request goes through here. */
+/** Refreshes an access token that is about to expire or equals `rejectedSecret`. */
+export function getUsableCredential(
+  context: MailContext,
+  account: Account,
+  rejectedSecret?: string,
+): Promise<Credential> {
+  // A refresh token may be single-use, so an account runs one refresh at a time.
+  return context.runExclusive(account.credentialRef, async () => {
+    const credential = await readCredential(context, account);
+    if (!credential.oauth) return credential;
+
+    const remainingMs = credential.oauth.accessTokenExpiresAt - context.services.clock.now();
+    if (remainingMs > TOKEN_EXPIRY_MARGIN_MS && credential.secret !== rejectedSecret) {
+      return credential;
+    }
+    const refreshedCredential = await refreshAccessToken(context, credential.oauth);
+
+    // The user may have signed in again or deleted the account during the refresh.
+    const storedCredential = await readCredential(context, account);
+    if (storedCredential.secret !== credential.secret) return storedCredential;
+    await writeCredential(context, account.credentialRef, refreshedCredential);
+    return refreshedCredential;
+  });
+}
+
+/**
+ * Runs `request` with the account's credential. Every mail request goes through here.
+ * If the server rejects an access token, `request` runs once more with a refreshed one.
+ */
 export async function withAuthorization<Result>(
   context: MailContext,
   accountId: string,
   request: (headers: AuthorizationHeaders) => Promise<Result>,
 ): Promise<Result> {
   const account = await getAccount(context.db, accountId);
-  const credential = await readCredential(context, account);
-  return request(buildAuthorizationHeaders(account, credential.secret));
+  const credential = await getUsableCredential(context, account);
+  try {
+    return await request(buildAuthorizationHeaders(account, credential.secret));
+  } catch (error) {
+    const isLoginRejected = error instanceof GatewayError && error.code === 'auth_failed';
+    if (!isLoginRejected || !credential.oauth) throw error;
+    const { secret } = await getUsableCredential(context, account, credential.secret);
+    return request(buildAuthorizationHeaders(account, secret));
+  }
 }

@@ -41,6 +41,7 @@ export function HtmlView({
       dataDetectorTypes="none"
       incognito
       bounces={false}
+      decelerationRate="normal"
       overScrollMode="never"
       showsVerticalScrollIndicator={false}
       automaticallyAdjustContentInsets={false}

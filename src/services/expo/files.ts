@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { fetch } from 'expo/fetch';
 
@@ -50,6 +51,11 @@ export const fileService: FileService = {
 
   async writeBase64(path, contentBase64) {
     prepareDestination(path).write(contentBase64, { encoding: 'base64' });
+  },
+
+  async readAssetBase64(assetModule) {
+    const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
+    return new File(localUri ?? uri).base64();
   },
 
   async remove(path) {

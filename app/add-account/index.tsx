@@ -1,0 +1,1 @@
+export { ProviderPickerScreen as default } from '@/features/accounts/add/ProviderPickerScreen';

@@ -1,0 +1,104 @@
+import { object, string, ValidationError } from 'yup';
+
+import type { Account } from '@/db/schema/accounts';
+import { isValidEmail, parseRecipients } from '@/lib/compose/recipients';
+import type { ServerSettings } from '@/sync/credentials';
+
+import { normalizeServerInput, type ServerInput } from './serverInput';
+
+export interface AccountValues {
+  displayName: string;
+  email: string;
+  password: string;
+  /** Empty means the email address. */
+  username: string;
+  incoming: ServerInput;
+  outgoing: ServerInput;
+}
+
+/** Messages by field path, such as "incoming.host". */
+export type FieldErrors = Partial<Record<string, string>>;
+
+export interface InputRules {
+  protocol: Account['protocol'];
+  isAppPassword: boolean;
+  isPasswordRequired: boolean;
+  existingEmails: string[];
+}
+
+const MAX_PORT = 65535;
+
+const serverSchema = object({
+  host: string()
+    .required('Enter the server’s name.')
+    .max(253, 'That name is too long.')
+    .matches(/^[\p{L}\p{N}_.:-]+$/u, {
+      message: 'Enter a name like mail.example.com.',
+      excludeEmptyString: true,
+    }),
+  port: string().test(
+    'port',
+    `Use 1 to ${MAX_PORT}.`,
+    (port = '') => /^\d+$/.test(port) && Number(port) >= 1 && Number(port) <= MAX_PORT,
+  ),
+});
+
+export function normalizeEmail(text: string): string {
+  const [recipient, ...others] = parseRecipients(text);
+  return (recipient && others.length === 0 ? recipient.email : text).trim().toLowerCase();
+}
+
+/** Returns null unless `text` is a complete address. */
+export function getEmailDomain(text: string): string | null {
+  const email = normalizeEmail(text);
+  return isValidEmail(email) ? email.slice(email.lastIndexOf('@') + 1) : null;
+}
+
+export function normalizeValues(values: AccountValues, rules: InputRules): AccountValues {
+  return {
+    displayName: values.displayName.replace(/\s+/g, ' ').trim(),
+    email: normalizeEmail(values.email),
+    // Providers display an app password in groups, but a chosen password may contain spaces.
+    password: values.password.replace(rules.isAppPassword ? /\s/g : /[\r\n]/g, ''),
+    username: values.username.trim(),
+    incoming: normalizeServerInput(rules.protocol, values.incoming),
+    outgoing: normalizeServerInput('SMTP', values.outgoing),
+  };
+}
+
+export function validateValues(values: AccountValues, rules: InputRules): FieldErrors {
+  const schema = object({
+    displayName: string().required('Enter the name that people see on your mail.'),
+    email: string()
+      .test('format', 'Enter an address like you@example.com.', (email = '') => isValidEmail(email))
+      .notOneOf(rules.existingEmails, 'You’ve already added this account.'),
+    password: rules.isPasswordRequired ? string().required('Enter your password.') : string(),
+    incoming: serverSchema,
+    outgoing: serverSchema,
+  });
+  try {
+    schema.validateSync(normalizeValues(values, rules), { abortEarly: false });
+    return {};
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return Object.fromEntries(error.inner.map(({ path, message }) => [path, message]));
+  }
+}
+
+export function toServerSettings(
+  { email, username, incoming, outgoing }: AccountValues,
+  protocol: Account['protocol'],
+  authType: Account['authType'],
+): ServerSettings {
+  return {
+    protocol,
+    authType,
+    username: username || email,
+    incomingHost: incoming.host,
+    incomingPort: Number(incoming.port),
+    incomingSecurity: incoming.security,
+    outgoingHost: outgoing.host,
+    outgoingPort: Number(outgoing.port),
+    outgoingSecurity: outgoing.security,
+  };
+}
