@@ -1,13 +1,19 @@
+import { desc, eq } from 'drizzle-orm';
+
 import { GatewayError } from '@/api/errors';
 import { requestLoginTest } from '@/api/mail';
 import { listAccounts } from '@/db/accounts';
+import { messages } from '@/db/schema/messages';
 import type { MutableFlag } from '@/services/observableFlag';
 import { addAccount, deleteAccount } from '@/sync/accounts';
+import { setMessagesSeen } from '@/sync/actions/threadActions';
 import type { MailContext } from '@/sync/context';
 import { buildAuthorizationHeaders } from '@/sync/credentials';
 import { syncAccount, syncAllAccounts } from '@/sync/syncAccount';
 
 import { type AccountSeed, demoAccountSeeds } from '../accountSeeds';
+
+const UNREAD_POP_MESSAGE_COUNT = 2;
 
 export interface DevCommands {
   /** Resolves to the account's id after its first sync. */
@@ -30,6 +36,17 @@ export async function postToFixtures(
   if (!response.ok) throw new Error(`POST /dev/${route} returned status ${response.status}`);
 }
 
+/** POP has no read state on the server, so the whole inbox would otherwise be unread. */
+async function markOlderMailSeen(context: MailContext, accountId: string): Promise<void> {
+  const rows = await context.db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(eq(messages.accountId, accountId))
+    .orderBy(desc(messages.date));
+  const olderMessageIds = rows.slice(UNREAD_POP_MESSAGE_COUNT).map((row) => row.id);
+  await setMessagesSeen(context, olderMessageIds, true);
+}
+
 export function createDevCommands(context: MailContext, connection: MutableFlag): DevCommands {
   const { gatewayUrl } = context.services;
 
@@ -49,10 +66,13 @@ export function createDevCommands(context: MailContext, connection: MutableFlag)
     },
     async loadDemoAccounts() {
       const storedEmails = (await listAccounts(context.db)).map((account) => account.email);
-      for (const seed of demoAccountSeeds) {
-        if (!storedEmails.includes(seed.email)) await storeAccount(seed);
+      const popAccountIds = [];
+      for (const seed of demoAccountSeeds.filter(({ email }) => !storedEmails.includes(email))) {
+        const accountId = await storeAccount(seed);
+        if (seed.protocol === 'POP') popAccountIds.push(accountId);
       }
       await syncAllAccounts(context);
+      for (const accountId of popAccountIds) await markOlderMailSeen(context, accountId);
     },
     deliverNewMail: () => postToFixtures(gatewayUrl, 'deliver'),
     syncAccounts: () => syncAllAccounts(context),

@@ -18,6 +18,8 @@ async function openDatabase() {
   const database = new pool.OpfsSAHPoolDb('/braid.db');
   // Without shared memory, WAL mode requires an exclusive lock.
   database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
+  // Each file operation is a blocking call to the browser process.
+  database.exec('PRAGMA synchronous = OFF; PRAGMA temp_store = MEMORY');
   return database;
 }
 

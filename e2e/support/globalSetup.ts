@@ -20,8 +20,8 @@ export default async function setUpPreview(): Promise<(() => void) | undefined> 
   if (process.env.E2E_APP_URL) return undefined;
 
   copySqliteFiles();
-  execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web', '--no-minify'], {
-    cwd: ROOT_DIRECTORY,
+  execFileSync('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+    cwd: join(ROOT_DIRECTORY, 'dev'),
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const server = createServer(sirv(join(ROOT_DIRECTORY, 'dev/dist'), { single: true, dev: true }));

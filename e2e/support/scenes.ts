@@ -4,14 +4,23 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
-import { test as base } from './test';
+import { requestJson } from './http';
+import { expect, test as base } from './test';
 
-export { expect } from './test';
+export { expect };
 
 const OUTPUT_DIRECTORY = join(ROOT_DIRECTORY, 'screenshots');
 const SETTLE_INTERVAL_MS = 300;
 const MAX_SETTLE_ATTEMPTS = 6;
 const LARGE_TEXT_STYLE = 'html { text-size-adjust: 150%; }';
+const LOGO_DOMAINS = [
+  'fernbank.test',
+  'kilncoffee.test',
+  'northwindair.test',
+  'paperlantern.test',
+  'parcelwing.test',
+  'stackyard.test',
+];
 
 const hasLargeText = process.env.SCREENSHOT_LARGE_TEXT === 'true';
 
@@ -29,6 +38,17 @@ async function takeSettledScreenshot(page: Page): Promise<Buffer> {
 
 /** A scene is a test that brings up a screen and calls `capture` to save it in both themes. */
 export const scene = base.extend<{ capture(name: string): Promise<void> }>({
+  // With the gateway's cache filled, no logo arrives between the light and the dark capture.
+  logoWorker: [
+    async ({ logoWorker, gateway }, provide) => {
+      const lookUpLogos = () =>
+        requestJson<object>(`${gateway.url}/logos/lookup`, { domains: LOGO_DOMAINS });
+      await expect.poll(lookUpLogos, { timeout: 60_000 }).toMatchObject({ pendingDomains: [] });
+      await provide(logoWorker);
+    },
+    { scope: 'worker' },
+  ],
+
   async capture({ page, viewport, app: _app }, provide) {
     const suffix = `${viewport?.width}${hasLargeText ? '-large-text' : ''}`;
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });

@@ -22,8 +22,9 @@ interface TestFixtures {
   allowedConsoleErrors: RegExp[];
 }
 
-// Chromium logs every failed request, including those that the app handles.
-const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+// Chromium logs every failed or blocked request, including those that the app handles or blocks.
+const NETWORK_LOG_PATTERN =
+  /^(Failed to load resource|WebSocket connection to)|violates the following Content Security Policy/;
 
 const MAX_ERROR_LENGTH = 1000;
 
