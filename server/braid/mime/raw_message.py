@@ -41,13 +41,19 @@ def split_header_block(entity: bytes) -> tuple[bytes, bytes]:
 def split_message(raw_message: bytes) -> SplitMessage:
     """Raises SIZE_LIMIT_EXCEEDED or MIME_DEPTH_EXCEEDED past the limits."""
     check_size("message size", len(raw_message), MAX_MESSAGE_BYTES)
-    raw_message = raw_message.removeprefix(_UTF8_BYTE_ORDER_MARK)
-    # Mail servers count and serve every line with CRLF.
-    if raw_message.count(b"\n") != raw_message.count(b"\r\n"):
-        raw_message = raw_message.replace(b"\r\n", b"\n").replace(b"\n", b"\r\n")
+    raw_message = _convert_line_endings(raw_message.removeprefix(_UTF8_BYTE_ORDER_MARK))
     contents: dict[str, bytes] = {}
     root = _split_entity(raw_message, (), "text/plain", contents)
     return SplitMessage(split_header_block(raw_message)[0], root, contents)
+
+
+def _convert_line_endings(raw_message: bytes) -> bytes:
+    """Mail servers count and serve every line with CRLF."""
+    if b"\n" not in raw_message:
+        return raw_message.replace(b"\r", b"\r\n")
+    if raw_message.count(b"\n") == raw_message.count(b"\r\n"):
+        return raw_message
+    return raw_message.replace(b"\r\n", b"\n").replace(b"\n", b"\r\n")
 
 
 def parse_part_headers(

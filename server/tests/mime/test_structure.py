@@ -80,6 +80,13 @@ def test_reads_a_multipart_without_a_closing_boundary():
     assert parse_message(raw_message).body_text == "One\n\nTwo"
 
 
+@pytest.mark.parametrize("line_ending", [b"\n", b"\r"])
+def test_reads_any_line_ending(line_ending):
+    raw_message = build_multipart("mixed", build_text("One\r\nTwo"), PDF)
+
+    assert parse_message(raw_message.replace(b"\r\n", line_ending)) == parse_message(raw_message)
+
+
 def test_does_not_split_at_a_longer_boundary():
     raw_message = build_entity("multipart/mixed; boundary=x", "--x\n\nOne\n--xy\n--x--")
 
