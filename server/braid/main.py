@@ -32,8 +32,13 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
         dependencies.engine.dispose()
 
     silence_library_logs()
-    # The API description is the committed openapi.json; the service does not publish it.
-    app = FastAPI(lifespan=run_lifespan, openapi_url=None)
+    app = FastAPI(
+        lifespan=run_lifespan,
+        # The API description is the committed openapi.json; the service does not publish it.
+        openapi_url=None,
+        # Spans and log events would export query strings and exception messages.
+        telemetry={"tracing": False, "logs": False},
+    )
     app.state.context = context
     app.include_router(router)
     add_error_handlers(app)

@@ -3,13 +3,13 @@
 from fastapi import APIRouter, Depends
 
 from braid.api.context import GatewayContext
-from braid.api.rate_limits import limit_lookups
+from braid.api.rate_limits import limit_token_requests
 from braid.dependencies import Dependencies
 from braid.errors import ErrorCode, GatewayError
 from braid.models.oauth import OAuthExchangeRequest, OAuthRefreshRequest, OAuthTokens
 from braid.oauth.token_client import TokenClient
 
-router = APIRouter(tags=["oauth"], dependencies=[Depends(limit_lookups)])
+router = APIRouter(tags=["oauth"], dependencies=[Depends(limit_token_requests)])
 
 
 @router.post("/oauth/exchange", operation_id="exchangeOAuthCode")

@@ -9,7 +9,7 @@ from fastapi import APIRouter, Depends, Path
 from braid.api.context import GatewayContext
 from braid.api.rate_limits import ClientId, limit_lookups
 from braid.concurrency import run_in_dedicated_thread
-from braid.discovery.discover import discover_servers, normalize_domain
+from braid.discovery.discover import discover_servers, parse_mail_domain
 from braid.models.providers import DiscoveryResponse, OAuthConfig, ProviderInfo, ProvidersResponse
 from braid.providers import Provider
 
@@ -35,7 +35,7 @@ async def get_domain_servers(
     domain: Annotated[str, Path(max_length=253)], context: GatewayContext, client: ClientId
 ) -> DiscoveryResponse:
     dependencies = context.dependencies
-    domain = normalize_domain(domain)
+    domain = parse_mail_domain(domain)
     async with context.concurrency_limiter.acquire_slot(client=client, host=domain, username=""):
         servers = await run_in_dedicated_thread(partial(discover_servers, domain, dependencies))
     provider = dependencies.providers.find_by_id(servers.provider_id) if servers else None

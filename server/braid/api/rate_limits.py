@@ -31,3 +31,9 @@ ClientId = Annotated[str, Depends(get_client_id)]
 async def limit_lookups(context: GatewayContext, client: ClientId) -> None:
     limit = context.settings.lookups_per_client
     await context.rate_limiter.consume(limit, "lookups_per_client", client)
+
+
+async def limit_token_requests(context: GatewayContext, client: ClientId) -> None:
+    """Has its own counter, so that logo lookups cannot block a token refresh."""
+    limit = context.settings.lookups_per_client
+    await context.rate_limiter.consume(limit, "token_requests_per_client", client)

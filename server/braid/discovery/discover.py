@@ -16,11 +16,12 @@ from braid.network.hostname import to_ascii_domain
 
 logger = logging.getLogger(__name__)
 
-FOUND_LIFETIME = timedelta(days=1)
-NOT_FOUND_LIFETIME = timedelta(minutes=15)
+CACHE_LIFETIME = timedelta(days=1)
+# For an empty result, and for one that an unreachable source might have outranked.
+SHORT_CACHE_LIFETIME = timedelta(minutes=15)
 
 
-def normalize_domain(domain: str) -> str:
+def parse_mail_domain(domain: str) -> str:
     try:
         ascii_domain = to_ascii_domain(domain.strip())
     except GatewayError as error:
@@ -32,7 +33,7 @@ def normalize_domain(domain: str) -> str:
 
 
 def discover_servers(domain: str, dependencies: Dependencies) -> DiscoveredServers | None:
-    """Blocks. `domain` is a result of `normalize_domain`."""
+    """Blocks. `domain` is a result of `parse_mail_domain`."""
     if provider := dependencies.providers.find_by_domain(domain):
         return describe_provider_servers(provider, "provider")
 
@@ -44,7 +45,7 @@ def discover_servers(domain: str, dependencies: Dependencies) -> DiscoveredServe
     result = DomainLookup(
         domain, dependencies.providers, dependencies.dns_resolver, dependencies.https_fetcher
     ).find_servers()
-    if not result.is_incomplete:
+    if result.servers or not result.is_incomplete:
         _write_cache(dependencies.engine, domain, result, now)
     return result.servers
 
@@ -60,9 +61,10 @@ def _read_cache(engine: Engine, domain: str, now: datetime) -> DomainConfig | No
 
 
 def _write_cache(engine: Engine, domain: str, result: LookupResult, now: datetime) -> None:
+    is_definitive = result.servers is not None and not result.is_incomplete
     values = {
         "servers_json": result.servers.model_dump_json() if result.servers else None,
-        "expires_at": now + (FOUND_LIFETIME if result.servers else NOT_FOUND_LIFETIME),
+        "expires_at": now + (CACHE_LIFETIME if is_definitive else SHORT_CACHE_LIFETIME),
     }
     statement = insert(DomainConfig).values(domain=domain, **values)
     try:

@@ -1,7 +1,7 @@
 import pytest
 
 from braid.discovery.autoconfig import build_autoconfig_urls
-from braid.discovery.discover import FOUND_LIFETIME
+from braid.discovery.discover import CACHE_LIFETIME
 from braid.errors import ErrorCode, GatewayError
 from braid.network.dns import SrvRecord
 from tests.support.autoconfig import build_autoconfig, build_server_element
@@ -85,6 +85,23 @@ def test_mx_identifies_hosted_business_mail(client, dns_records):
     assert discover_domain(client)["provider"]["id"] == "google-workspace"
 
 
+@pytest.mark.parametrize("hosting_domain", ["eu.hosting.test", "hosting.test"])
+def test_mx_leads_to_the_hosting_company_file(client, documents, dns_records, hosting_domain):
+    dns_records[DOMAIN] = ["mx1.eu.hosting.test"]
+    documents[build_autoconfig_urls(hosting_domain)[0]] = build_document("imap.hosting.test")
+
+    servers = discover_domain(client)["servers"]
+
+    assert (servers["source"], servers["imap"]["host"]) == ("mx", "imap.hosting.test")
+
+
+def test_mx_never_leads_to_a_public_suffix(client, documents, dns_records):
+    dns_records[DOMAIN] = ["hosting.test"]
+    documents[build_autoconfig_urls("test")[0]] = build_document()
+
+    assert discover_domain(client)["servers"] is None
+
+
 def test_backup_mx_is_ignored(client, dns_records):
     dns_records[DOMAIN] = ["mx.example.test", "aspmx.l.google.com"]
 
@@ -131,7 +148,7 @@ def test_cache_expires(client, dependencies, documents):
     documents[SUBDOMAIN_URL] = build_document()
     discover_domain(client)
     documents[SUBDOMAIN_URL] = build_document("new.example.test")
-    dependencies.clock.now += FOUND_LIFETIME
+    dependencies.clock.now += CACHE_LIFETIME
 
     assert discover_domain(client)["servers"]["imap"]["host"] == "new.example.test"
 

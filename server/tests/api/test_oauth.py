@@ -76,6 +76,20 @@ def test_refresh_keeps_the_token_when_the_response_omits_one(client):
     assert post_refresh(client).json()["refreshToken"] == "old"
 
 
+def test_token_requests_are_limited(start_gateway):
+    client = start_gateway(lookups_per_client="1 per hour")
+    post_refresh(client)
+
+    assert get_error_code(post_refresh(client)) == "rate_limited"
+
+
+def test_lookups_do_not_block_a_refresh(start_gateway):
+    client = start_gateway(lookups_per_client="1 per hour")
+    client.get("/discovery/gmail.com")
+
+    assert post_refresh(client).status_code == 200
+
+
 def test_tokens_are_not_cacheable(client):
     assert post_refresh(client).headers["Cache-Control"] == "no-store"
 

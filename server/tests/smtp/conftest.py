@@ -2,9 +2,9 @@ import pytest
 
 from braid.errors import GatewayError
 from braid.mail.smtp.transport import SmtpTransport
-from tests.support.scripted_smtp_server import ScriptedSmtpServer
 from tests.support.gateway_requests import build_account, build_server
 from tests.support.loopback import create_loopback_connector, create_server_context
+from tests.support.scripted_smtp_server import ScriptedSmtpServer
 
 
 @pytest.fixture

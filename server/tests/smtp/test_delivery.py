@@ -64,6 +64,8 @@ async def test_non_ascii_sender_is_refused_when_the_server_lacks_smtputf8(get_se
         ("CONNECT", "* OK IMAP4rev1 ready", ErrorCode.MAIL_SERVER_ERROR),
         ("AUTH", "454 4.7.0 Too many login attempts", ErrorCode.RATE_LIMITED),
         ("AUTH", "451 4.3.0 Try later", ErrorCode.MAIL_SERVER_ERROR),
+        ("AUTH", "530 5.7.0 Issue STARTTLS first", ErrorCode.OPERATION_UNSUPPORTED),
+        ("AUTH", "535 SmtpClientAuthentication is disabled", ErrorCode.OPERATION_UNSUPPORTED),
         ("MAIL", "530 5.7.0 Authentication required", ErrorCode.AUTH_FAILED),
         ("MAIL", "553 5.7.1 Not your address", ErrorCode.SENDER_REFUSED),
         ("MAIL", "552 5.3.4 Too big", ErrorCode.SIZE_LIMIT_EXCEEDED),

@@ -15,6 +15,10 @@ from braid.network.errors import to_gateway_error
 
 AUTHENTICATION_REQUIRED = 530
 STORAGE_EXCEEDED = 552
+# Replies to AUTH that ask for another mechanism or for encryption.
+MECHANISM_REFUSAL_CODES = {504, 523, 530, 538}
+# Microsoft 365 tenants can turn SMTP AUTH off.
+MICROSOFT_AUTH_DISABLED_TEXT = "SmtpClientAuthentication is disabled"
 MAX_QUOTED_REPLY_LENGTH = 300
 
 # Enhanced status codes (RFC 3463). Class x.7 is a refusal for policy or security reasons.
@@ -54,7 +58,9 @@ def _classify_reply(reply: SMTPResponseException) -> ErrorCode:
         return ErrorCode.RATE_LIMITED
     if is_temporary_reply(reply) or not is_refusal(reply):
         return ErrorCode.MAIL_SERVER_ERROR
-    if isinstance(reply, SMTPAuthenticationError) or reply.code == AUTHENTICATION_REQUIRED:
+    if isinstance(reply, SMTPAuthenticationError):
+        return _classify_login_refusal(reply)
+    if reply.code == AUTHENTICATION_REQUIRED:
         return ErrorCode.AUTH_FAILED
     # Gmail also uses 552 for blocked attachment types.
     if reply.code == STORAGE_EXCEEDED and not reply.message.startswith(PERMANENT_POLICY_PREFIX):
@@ -64,3 +70,10 @@ def _classify_reply(reply: SMTPResponseException) -> ErrorCode:
     if isinstance(reply, SMTPDataError):
         return ErrorCode.MESSAGE_REFUSED
     return ErrorCode.MAIL_SERVER_ERROR
+
+
+def _classify_login_refusal(reply: SMTPAuthenticationError) -> ErrorCode:
+    """AUTH_FAILED makes the app ask for a new credential, which fixes neither of these cases."""
+    if reply.code in MECHANISM_REFUSAL_CODES or MICROSOFT_AUTH_DISABLED_TEXT in reply.message:
+        return ErrorCode.OPERATION_UNSUPPORTED
+    return ErrorCode.AUTH_FAILED
