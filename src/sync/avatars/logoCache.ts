@@ -11,11 +11,13 @@ export async function areLogosEnabled(context: MailContext): Promise<boolean> {
 }
 
 /** Publishes the stored logos, or none while they are turned off. */
-export async function loadLogos(context: MailContext): Promise<void> {
+export function loadLogos(context: MailContext): Promise<void> {
   const { files } = context.services;
-  const rows = (await areLogosEnabled(context)) ? await listLogoPaths(context.db) : [];
-  getAvatarStore(context).setState({
-    logos: new Map(rows.map(({ domain, path }) => [domain, files.getUri(path)])),
+  return context.runExclusive('loadLogos', async () => {
+    const rows = (await areLogosEnabled(context)) ? await listLogoPaths(context.db) : [];
+    getAvatarStore(context).setState({
+      logos: new Map(rows.map(({ domain, path }) => [domain, files.getUri(path)])),
+    });
   });
 }
 

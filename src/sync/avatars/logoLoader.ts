@@ -12,7 +12,7 @@ import { areLogosEnabled, storeLogos } from './logoCache';
 export const LOGO_BATCH_DELAY_MS = 80;
 export const LOGO_RETRY_DELAY_MS = 60_000;
 
-const LOCK_KEY = 'logos';
+const LOCK_KEY = 'fetchLogos';
 
 /** Fetches the requested logos that the cache lacks or holds expired. */
 export class LogoLoader {
