@@ -35,7 +35,7 @@ export function ConversationActionBar({
     >
       <LinearGradient
         colors={[applyOpacity(background, 0), applyOpacity(background, 0.92)]}
-        locations={[0, 0.6]}
+        locations={[0.4, 0.85]}
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.tools, getFloatingStyle(theme)]}>

@@ -18,6 +18,7 @@ export interface DocumentOptions {
 }
 
 const FORWARD_SUBJECT = /^\s*(?:\[[^\]]*\]\s*)?(?:fwd?|wg|tr|rv|enc|vb|doorst|i)\s*:/i;
+const REMOTE_IMAGE_SOURCE = /(<img(?:\s+[\w-]+="[^"]*")*?)\s+src="https?:[^"]*"/gi;
 const STYLED_TABLE = /<(?:table|td)\b[^>]*(?:bgcolor|background)/i;
 const WIDE_TABLE = /<table\b[^>]*width(?:="|:\s*)(?:100%|[5-9]\d\d)/i;
 const GROUND_COLOR =
@@ -55,6 +56,11 @@ export function prepareContent(
   return { html, isDesigned: Boolean(bodyHtml) && isDesignedHtml(html) };
 }
 
+/** The policy does the blocking. This only keeps the web view from drawing broken images. */
+function markBlockedImages(html: string): string {
+  return html.replace(REMOTE_IMAGE_SOURCE, '$1 data-blocked');
+}
+
 function buildSecurityPolicy(allowsRemoteContent: boolean): string {
   const remoteSources = allowsRemoteContent ? ' https: http:' : '';
   return [
@@ -73,6 +79,7 @@ function buildSharedStyles({ colors }: Theme): string {
     html { -webkit-text-size-adjust: 100%; }
     braid-frame { display: block; overflow: hidden; }
     braid-content { display: flow-root; transform-origin: 0 0; overflow-wrap: break-word; }
+    img[data-blocked] { background-color: rgba(128, 128, 128, 0.14); border-radius: 6px; }
     .${FOLD_CLASS} > summary { display: block; width: 56px; padding: 8px 0; outline: none; }
     .${FOLD_CLASS} > summary::-webkit-details-marker { display: none; }
     .${FOLD_CLASS} > summary::before {
@@ -111,6 +118,7 @@ export function buildMessageDocument(content: MessageContent, options: DocumentO
   const theme = content.isDesigned ? themes.light : options.theme;
   const adaptsColors = theme.scheme === 'dark';
   const styles = content.isDesigned ? DESIGNED_STYLES : buildPersonalStyles(options);
+  const html = options.allowsRemoteContent ? content.html : markBlockedImages(content.html);
   return `<!doctype html>
 <html style="${ROOT_STYLE}"><head>
 <meta http-equiv="Content-Security-Policy" content="${buildSecurityPolicy(options.allowsRemoteContent)}">
@@ -119,5 +127,5 @@ export function buildMessageDocument(content: MessageContent, options: DocumentO
 <meta name="referrer" content="no-referrer">
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=5">
 <style>${styles}${buildSharedStyles(theme)}</style>
-</head><body style="${ROOT_STYLE}"><braid-frame${adaptsColors ? ' data-adapts-colors' : ''}><braid-content dir="auto">${content.html}</braid-content></braid-frame></body></html>`;
+</head><body style="${ROOT_STYLE}"><braid-frame${adaptsColors ? ' data-adapts-colors' : ''}><braid-content dir="auto">${html}</braid-content></braid-frame></body></html>`;
 }

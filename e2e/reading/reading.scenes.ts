@@ -1,0 +1,48 @@
+import type { Page } from '@playwright/test';
+
+import { scene } from '../support/scenes';
+
+async function openThread(page: Page, subject: string): Promise<void> {
+  await page.getByTestId('thread-row').filter({ hasText: subject }).first().click();
+  await page.getByRole('button', { name: /^Message \d+ of/ }).waitFor();
+  await page.getByRole('progressbar', { name: 'Loading message' }).waitFor({ state: 'hidden' });
+}
+
+function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
+}
+
+scene('conversation', async ({ page, demo: _demo, capture }) => {
+  await openThread(page, 'Launch plan for Thursday');
+  await capture('conversation');
+
+  await pressButton(page, /^Message \d+ of/);
+  await capture('conversation-navigator');
+  await page.getByRole('radio', { name: /^Maya/ }).click();
+
+  await pressButton(page, /^Details/);
+  await page.getByRole('switch', { name: 'Reply all' }).click();
+  await capture('conversation-details');
+
+  await pressButton(page, /^Timeline\.png/);
+  await page.getByTestId('zoomable-image').waitFor();
+  await capture('attachment-viewer');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'More actions');
+  await capture('conversation-menu');
+});
+
+scene('message kinds', async ({ page, app, demo: _demo, capture }) => {
+  await openThread(page, 'Check in for Lisbon');
+  await capture('conversation-newsletter');
+  await pressButton(page, 'Back');
+
+  await openThread(page, 'Urgent: confirm your account');
+  await capture('conversation-forged');
+  await pressButton(page, 'Back');
+
+  await app.setOnline(false);
+  await openThread(page, 'Dinner on Saturday?');
+  await capture('conversation-offline');
+});

@@ -1,0 +1,65 @@
+import { foldQuotedHistory } from './foldQuotedHistory';
+import { convertPlainTextToHtml } from './plainText';
+
+function getVisibleText(html: string): string {
+  return foldQuotedHistory(html)
+    .replace(/<details.*<\/details>/s, ' … ')
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+it.each([
+  [
+    'Gmail',
+    '<div>Yes.</div><div class="gmail_quote"><div>On Mon, Ann wrote:<br></div><blockquote>Lunch?</blockquote></div>',
+  ],
+  [
+    'Apple Mail',
+    'Yes.<div><br><blockquote type="cite"><div>On 4 Jan, Ann wrote:</div>Lunch?</blockquote></div>',
+  ],
+  ['Thunderbird', '<p>Yes.</p><div>Am 04.01. schrieb Ann:</div><blockquote>Lunch?</blockquote>'],
+  [
+    'Outlook',
+    '<div><p>Yes.</p><div><p><b>From:</b> Ann<br><b>Sent:</b> Monday</p></div><p>Lunch?</p></div>',
+  ],
+  ['Yahoo', '<div>Yes.</div><div class="yahoo_quoted"><div>On Monday</div>Lunch?</div>'],
+])('folds the history of %s', (_mailer, html) => {
+  expect(getVisibleText(html)).toBe('Yes. …');
+});
+
+it.each([
+  ['a trailing quote', 'Yes.\n\nOn Monday, Ann wrote:\n> Lunch?\n>> Hi', 'Yes. …'],
+  ['a wrapped attribution', 'Yes.\nOn Jan 4 at 9:00, Ann\n<a@x.test> wrote:\n> Lunch?', 'Yes. …'],
+  ['an original message', 'Yes.\n-----Original Message-----\nLunch?', 'Yes. …'],
+  ['a header block', 'Ja.\n__________\nVon: Ann\nGesendet: Montag\n\nEssen?', 'Ja. …'],
+  ['a quote before a signature', 'Yes.\n> Lunch?\n-- \nBob', 'Yes. … -- Bob'],
+  ['only the last quote of an inline reply', '> When?\nNoon.\n> Bye', 'When? Noon. …'],
+  ['no sentence that introduces a quote', 'I love this:\n> A poem', 'I love this: …'],
+])('folds %s in plain text', (_name, text, expected) => {
+  expect(getVisibleText(convertPlainTextToHtml(text))).toBe(expected);
+});
+
+it.each([
+  ['an inline reply', 'See below.\nAnn wrote:\n> Lunch?\nYes.'],
+  ['a reply below the quote', 'On Monday, Ann wrote:\n> Lunch?\n\nYes.'],
+  ['a message that is only a quote', 'On Monday, Ann wrote:\n> Lunch?'],
+  ['a forward', 'Look.\n---------- Forwarded message ---------\nFrom: Ann\nDate: Monday\nHi'],
+  ['replies between quotes after a header block', 'Hi.\nFrom: Ann\nSent: Monday\n> Lunch?\nYes.'],
+])('leaves %s as it is', (_name, text) => {
+  const html = convertPlainTextToHtml(text);
+
+  expect(foldQuotedHistory(html)).toBe(html);
+});
+
+it('keeps a quote visible when an image answers it', () => {
+  const html = 'Here.<blockquote>Photo?</blockquote><img src="data:image/png,x">';
+
+  expect(foldQuotedHistory(html)).toBe(html);
+});
+
+it('changes nothing but the fold', () => {
+  const html = '<p>A &amp; B</p><blockquote>Lunch?</blockquote><br>';
+
+  expect(foldQuotedHistory(html).replace(/<details.*<\/summary>|<\/details>/g, '')).toBe(html);
+});
