@@ -49,7 +49,12 @@ export function createGatewayClient(services: NetworkServices): GatewayClient {
 
 /** Returns the JSON body of a `GatewayClient` request. */
 export async function readData<Data>(request: Promise<{ data?: Data }>): Promise<Data> {
-  const { data } = await request;
+  const { data } = await request.catch((cause: unknown) => {
+    // A captive portal answers with status 200 and a web page.
+    if (cause instanceof GatewayError) throw cause;
+    const message = 'The response is not JSON.';
+    throw new GatewayError({ code: 'gateway_unreachable', message }, { cause });
+  });
   if (data === undefined) {
     throw new GatewayError({ code: 'gateway_unreachable', message: 'The response has no body.' });
   }

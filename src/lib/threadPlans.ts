@@ -48,11 +48,14 @@ export function planForNewest(
   change: MessageChange,
   viewedMailboxId: string | undefined,
 ): ThreadPlanner {
-  return (messages, layout) =>
-    selectTargets(messages, viewedMailboxId, layout)
+  return (messages, layout) => {
+    const isViewed = (message: PlannedMessage) =>
+      message.mailboxIds.includes(viewedMailboxId ?? '');
+    return selectTargets(preferMatching(messages, isViewed), undefined, layout)
       .sort((left, right) => right.date - left.date)
       .slice(0, 1)
       .map((message) => ({ message, changes: [change] }));
+  };
 }
 
 /** With labels, only Trash and Spam are exclusive. Any other move is a change of labels. */
@@ -97,11 +100,15 @@ export function planMove(mailboxId: string, viewedMailboxId: string | undefined)
     });
 }
 
+/** With labels, a message cannot be in Trash or Spam and in a label, so it moves out. */
 export function planAddLabel(mailboxId: string): ThreadPlanner {
   return (messages, layout) =>
     preferMatching(messages, (message) => isInConversation(message, layout)).map((message) => ({
       message,
-      changes: [{ kind: 'ADD_LABEL', mailboxId }],
+      changes:
+        layout.hasLabels && isDiscarded(message, layout)
+          ? planLabelMove(message.mailboxIds, mailboxId, layout)
+          : [{ kind: 'ADD_LABEL', mailboxId }],
     }));
 }
 

@@ -42,6 +42,8 @@ export async function syncAccount(
   } catch (error) {
     await recordAccountError(context, accountId, error);
     if (error instanceof GatewayError) return;
+    // Deleting the account in the middle of a sync makes the remaining writes fail.
+    if (!(await findAccount(context.db, accountId))) return;
     throw error;
   } finally {
     syncProgress.setState({ [accountId]: undefined });

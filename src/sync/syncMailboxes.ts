@@ -102,6 +102,8 @@ async function syncPage(context: MailContext, accountId: string, run: SyncRun): 
     (headers) => requestSync(gateway, headers, body),
   );
 
+  if (!(await findAccount(db, accountId))) return false;
+
   if (mailboxList) {
     await db.transaction(async (tx) => {
       await setAccountFields(tx, accountId, { capabilities });
