@@ -10,7 +10,7 @@ from braid.api.idempotent_send import send_once
 from braid.api.mail_session import CurrentSession, MailSession
 from braid.api.upload import describe_upload, read_upload
 from braid.errors import ErrorCode, GatewayError
-from braid.mime.build import build_envelope, build_message
+from braid.mime.build import build_envelope, build_message, find_recipient_emails
 from braid.models.outgoing import (
     AppendRequest,
     AppendResponse,
@@ -45,7 +45,8 @@ async def send_message(http_request: Request, session: CurrentSession) -> SendRe
         sent_copy = "not_stored"
     else:
         sent_copy = await _store_sent_copy(session, request, contents)
-    return SendResponse(refused_recipients=outcome.refused_recipients, sent_copy=sent_copy)
+    refused_recipients = find_recipient_emails(request.message, outcome.refused_recipients)
+    return SendResponse(refused_recipients=refused_recipients, sent_copy=sent_copy)
 
 
 @router.post(

@@ -73,6 +73,12 @@ def build_envelope(message: OutgoingMessage) -> Envelope:
     return Envelope(sender, list(dict.fromkeys(recipients)))
 
 
+def find_recipient_emails(message: OutgoingMessage, envelope_addresses: Sequence[str]) -> list[str]:
+    """Returns the recipients that `envelope_addresses` stand for, as `message` spells them."""
+    emails = dict.fromkeys(address.email for address in (*message.to, *message.cc, *message.bcc))
+    return [email for email in emails if encode_address(email) in envelope_addresses]
+
+
 def build_message(
     message: OutgoingMessage, attachment_contents: Sequence[bytes], *, include_bcc: bool = False
 ) -> bytes:

@@ -48,6 +48,13 @@ class TestDelivery:
 
         assert response.json()["refusedRecipients"] == ["hidden@example.test"]
 
+    def test_refused_recipient_keeps_its_unicode_domain(self, client, transport):
+        transport.refused_recipients = ["post@xn--bcher-kva.test"]
+
+        response = post_send(client, build_send_request(bcc=[{"email": "post@bücher.test"}]))
+
+        assert response.json()["refusedRecipients"] == ["post@bücher.test"]
+
     def test_nothing_is_sent_without_the_database(self, client_without_database, transport):
         response = post_send(client_without_database)
 
