@@ -84,6 +84,20 @@ def test_message_that_the_server_cannot_read_does_not_spoil_its_page(client, ima
     assert get_subjects(client.sync_mailbox()) == ["message 2", ""]
 
 
+def test_message_behind_an_unreadable_one_is_fetched_separately(client, imap_server):
+    imap_server.add_rule("UID FETCH 1", "NO Internal error")
+    imap_server.add_rule("UID FETCH 2", format_summary(2))
+    assert get_subjects(client.sync_mailbox()) == ["message 2"]
+
+
+def test_outage_yields_a_failure_and_no_blank_summaries(client, imap_server):
+    items = 'FLAGS () INTERNALDATE "01-Jan-2027 10:00:00 +0000" RFC822.SIZE 9'
+    imap_server.add_rule("UID SEARCH", "* SEARCH 1 2 3")
+    imap_server.add_rule("UID FETCH", *(f"* {uid} FETCH (UID {uid} {items})" for uid in (1, 2, 3)))
+    imap_server.add_rule("UID FETCH .*BODY", "NO Storage is offline")
+    assert client.request_sync("INBOX").failures[0].error.code == "mail_server_error"
+
+
 def test_refused_flag_fetch_reports_no_removal(client, imap_server):
     client.sync_mailbox()
     imap_server.add_rule(r"UID FETCH .*\(FLAGS\)", "NO [UNAVAILABLE] Try again")

@@ -19,7 +19,7 @@ def append_message(
     connection.client.append(
         request.mailbox, raw_message, [SEEN, DRAFT] if request.is_draft else [SEEN]
     )
-    append_uid = connection.client.pop_response_code("APPENDUID")
+    append_uid = connection.client.pop_response_line("APPENDUID")
     if append_uid and connection.has_capability("UIDPLUS"):
         uid_validity, uid = append_uid.split()
         return AppendResponse(uid_validity=int(uid_validity), uid=uid)

@@ -1,27 +1,40 @@
 """Finding the messages that arrived last. A moved or imported message has a high UID and an old
 arrival time, so UID order does not tell."""
 
-from collections.abc import Iterable, Sequence
-from datetime import UTC, date, datetime, timedelta
+from collections.abc import Iterable
+from datetime import UTC, datetime, timedelta
 
-from braid.mail.imap.connection import ImapConnection
+from imapclient.datetime_util import format_criteria_date
+
+from braid.mail.imap.connection import ImapConnection, MailboxState
 from braid.mail.imap.fetch_items import EPOCH, get_arrival_time
 
 _SAMPLE_MARGIN = 200
 
 
-def get_search_date(time: datetime) -> date:
-    """Returns a date for SINCE, which compares whole days in the server's time zone."""
-    return max(time, EPOCH).astimezone(UTC).date() - timedelta(days=1)
+def search_candidates(
+    connection: ImapConnection, since: datetime | None, first_added_uid: int | None
+) -> list[int]:
+    """Returns the UIDs from `first_added_uid` on and all that may have arrived since `since`.
 
-
-def search_candidates(connection: ImapConnection, criteria: Sequence[object]) -> list[int]:
-    """Returns the matches, newest first with SORT, and otherwise highest UID first."""
+    The order is newest first with SORT, and otherwise highest UID first.
+    """
+    criteria = _build_criteria(since, first_added_uid)
     if not _can_sort(connection):
         return connection.search_uids(criteria)[::-1]
-    # REVERSE ARRIVAL would leave messages of the same second in ascending order.
-    uids: list[int] = connection.client.sort("ARRIVAL", ["UNDELETED", *criteria], "US-ASCII")
-    return uids[::-1]
+    connection.run_commands(_build_sort_command(criteria))
+    return _read_sorted_uids(connection)
+
+
+def select_and_search_candidates(
+    connection: ImapConnection, path: str, since: datetime | None
+) -> tuple[MailboxState, list[int]]:
+    """For a first sync, whose search does not depend on the state of the mailbox."""
+    if not _can_sort(connection):
+        return connection.select_mailbox(path), search_candidates(connection, since, None)
+    sort_command = _build_sort_command(_build_criteria(since, None))
+    state = connection.select_mailbox(path, read_commands=[sort_command])
+    return state, _read_sorted_uids(connection)
 
 
 def find_newest_uids(connection: ImapConnection, candidates: list[int], count: int) -> list[int]:
@@ -30,9 +43,9 @@ def find_newest_uids(connection: ImapConnection, candidates: list[int], count: i
         return candidates[:count]
     arrival_times = fetch_arrival_times(connection, candidates[: count + _SAMPLE_MARGIN])
     if unsampled_uids := set(candidates[count + _SAMPLE_MARGIN :]):
-        # Only a message at least as new as the sample's last place can displace it.
+        # Only a message at least as new as the sample's last result can displace it.
         threshold = min(sorted(arrival_times.values(), reverse=True)[:count], default=EPOCH)
-        recent_uids = connection.search_uids(["SINCE", get_search_date(threshold)])
+        recent_uids = connection.search_uids(_build_criteria(threshold, None))
         arrival_times |= fetch_arrival_times(connection, unsampled_uids.intersection(recent_uids))
     return sorted(arrival_times, key=lambda uid: (arrival_times[uid], uid), reverse=True)[:count]
 
@@ -44,3 +57,22 @@ def fetch_arrival_times(connection: ImapConnection, uids: Iterable[int]) -> dict
 
 def _can_sort(connection: ImapConnection) -> bool:
     return connection.has_capability("SORT")
+
+
+def _build_criteria(since: datetime | None, first_added_uid: int | None) -> list[str]:
+    if since is None:
+        return []
+    # SINCE compares whole days in the server's time zone.
+    date = max(since, EPOCH).astimezone(UTC) - timedelta(days=1)
+    criteria = ["SINCE", format_criteria_date(date).decode()]
+    return ["OR", *criteria, "UID", f"{first_added_uid}:*"] if first_added_uid else criteria
+
+
+def _build_sort_command(criteria: list[str]) -> str:
+    # REVERSE ARRIVAL would leave messages of the same second in ascending order.
+    return " ".join(["UID SORT (ARRIVAL) US-ASCII UNDELETED", *criteria])
+
+
+def _read_sorted_uids(connection: ImapConnection) -> list[int]:
+    uids = (connection.client.pop_response_line("SORT") or "").split()
+    return [int(uid) for uid in reversed(uids)]

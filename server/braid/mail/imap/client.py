@@ -109,7 +109,7 @@ class StreamImapClient(IMAPClient):  # type: ignore[misc]  # IMAPClient has no t
                 responses.append([])
         return responses[:-1]
 
-    def pop_response_code(self, name: str) -> str | None:
+    def pop_response_line(self, name: str) -> str | None:
         """Removes the single-line responses called `name` and returns the data of the last."""
         lines = [record for record in self.pop_responses(name) if isinstance(record, bytes)]
         return lines[-1].decode("ascii", "replace") if lines else None

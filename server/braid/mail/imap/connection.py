@@ -68,22 +68,34 @@ class ImapConnection:
             raise create_refusal_error(refusals[0], self.stream.host)
         self.has_responded = True
 
-    def run_optional_commands(self, *commands: str) -> None:
-        """Like `run_commands`, but raises only for throttling and for a failed connection."""
-        for refusal in self.client.send_commands(commands):
+    def run_optional_commands(self, *commands: str) -> bool:
+        """Returns whether all succeeded. Raises only for throttling and a failed connection."""
+        refusals = self.client.send_commands(commands)
+        for refusal in refusals:
             error = create_refusal_error(refusal, self.stream.host)
             if error.code == ErrorCode.RATE_LIMITED or isinstance(error, ConnectionFailedError):
                 raise error
+        return not refusals
 
     def select_mailbox(
-        self, path: str, *, is_writable: bool = False, uid_validity: int | None = None
+        self,
+        path: str,
+        *,
+        is_writable: bool = False,
+        uid_validity: int | None = None,
+        read_commands: Sequence[str] = (),
     ) -> MailboxState:
-        """Raises UID_VALIDITY_CHANGED unless the mailbox has `uid_validity`, where given."""
+        """Raises UID_VALIDITY_CHANGED unless the mailbox has `uid_validity`, where given.
+
+        `read_commands` share the round trip. They run before that check, so must change nothing.
+        """
         command = f"{'SELECT' if is_writable else 'EXAMINE'} {quote_mailbox(path)}"
+        if self.has_capability("CONDSTORE"):
+            command += " (CONDSTORE)"
         self.client.discard_responses()
         self.selected_path = None
         try:
-            self.run_commands(command + " (CONDSTORE)" * self.has_capability("CONDSTORE"))
+            self.run_commands(command, *read_commands)
         except GatewayError as error:
             # Few servers say in a response code that the mailbox does not exist.
             if is_unexplained_refusal(error) and not self._is_selectable(path):
@@ -113,7 +125,7 @@ class ImapConnection:
         uids = set(self.client.search(["UNDELETED", *criteria], charset))
         # RFC 9738, Yahoo: the server stops after its limit and names the last UID that it read.
         last_uid = None
-        while limit_code := self.client.pop_response_code("MESSAGELIMIT"):
+        while limit_code := self.client.pop_response_line("MESSAGELIMIT"):
             previous_uid, last_uid = last_uid, int(limit_code.split()[-1])
             if last_uid <= 1 or (previous_uid is not None and last_uid >= previous_uid):
                 break
@@ -139,17 +151,29 @@ class ImapConnection:
 
     def fetch_readable_items(self, uids_by_items: Mapping[str, list[int]]) -> dict[int, FetchItems]:
         """Omits each message that the server cannot read or describes with invalid syntax."""
-        commands = [
-            f"UID FETCH {batch} ({items})"
-            for items, uids in uids_by_items.items()
-            for batch in format_uid_batches(uids)
-        ]
-        self.run_optional_commands(*commands)
-        requested_uids = {uid for uids in uids_by_items.values() for uid in uids}
+        requests = [(uid, items) for items, uids in uids_by_items.items() for uid in uids]
+        is_complete = self.run_optional_commands(
+            *(
+                f"UID FETCH {batch} ({items})"
+                for items, uids in uids_by_items.items()
+                for batch in format_uid_batches(uids)
+            )
+        )
+        requested_uids = {uid for uid, _ in requests}
+        messages = self._read_valid_responses(requested_uids)
+        if not is_complete and len(requests) > 1:
+            # Some servers abandon a command at the first message that they cannot read.
+            self.run_optional_commands(
+                *(f"UID FETCH {uid} ({items})" for uid, items in requests if uid not in messages)
+            )
+            messages = self._read_valid_responses(requested_uids) | messages
+        return messages
+
+    def _read_valid_responses(self, uids: set[int]) -> dict[int, FetchItems]:
         messages: dict[int, FetchItems] = {}
         for records in self.client.pop_grouped_responses("FETCH"):
             try:
-                parsed_messages = _parse_fetch_records(records, requested_uids)
+                parsed_messages = _parse_fetch_records(records, uids)
             except (ProtocolError, RecursionError):
                 continue
             for uid, items in parsed_messages.items():
@@ -167,7 +191,7 @@ class ImapConnection:
 
     def _read_mailbox_state(self) -> MailboxState:
         def pop_number(name: str) -> int:
-            return int(self.client.pop_response_code(name) or 0)
+            return int(self.client.pop_response_line(name) or 0)
 
         return MailboxState(
             uid_validity=pop_number("UIDVALIDITY"),

@@ -43,7 +43,7 @@ def translate_imap_errors(host: str) -> Iterator[None]:
         raise ConnectionFailedError(code, "The server ended the session.", host=host) from error
     except IMAPClientError as error:
         raise create_refusal_error(str(error), host) from error
-    except (ValueError, TypeError, LookupError, RecursionError) as error:
+    except (ValueError, TypeError, LookupError, OverflowError, RecursionError) as error:
         # IMAPClient's parsers return whatever shape the server sent, without validation.
         raise ConnectionFailedError(
             ErrorCode.MAIL_SERVER_ERROR, "The server's response is malformed.", host=host

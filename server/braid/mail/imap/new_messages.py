@@ -5,12 +5,7 @@ from datetime import datetime
 
 from braid.clock import get_current_time
 from braid.mail.cursor import get_synced_since
-from braid.mail.imap.arrival_order import (
-    fetch_arrival_times,
-    find_newest_uids,
-    get_search_date,
-    search_candidates,
-)
+from braid.mail.imap.arrival_order import fetch_arrival_times, find_newest_uids
 from braid.mail.imap.connection import ImapConnection
 from braid.mail.imap.summaries import fetch_summaries
 from braid.models.message import MessageSummary
@@ -30,11 +25,16 @@ class MessagePage:
 def fetch_message_page(
     connection: ImapConnection,
     request: MailboxSyncRequest,
-    known_uids: set[int],
+    unknown_uids: list[int],
     first_added_uid: int | None,
 ) -> MessagePage:
-    """Messages from `first_added_uid` on are exempt from `since`, and fill the page first."""
-    added_uids, backlog_uids = _find_unknown_uids(connection, request, known_uids, first_added_uid)
+    """`unknown_uids` is in the order of `search_candidates`.
+
+    Messages from `first_added_uid` on are exempt from `since`, and fill the page first.
+    """
+    added_uids, backlog_uids = _split_unknown_uids(
+        connection, request, unknown_uids, first_added_uid
+    )
     added_page, next_added = _take_newest(connection, added_uids, request.limit)
     backlog_limit = request.limit - len(added_page)
     backlog_page, next_backlog = _take_newest(connection, backlog_uids, backlog_limit)
@@ -64,27 +64,23 @@ def fetch_message_page(
     )
 
 
-def _find_unknown_uids(
+def _split_unknown_uids(
     connection: ImapConnection,
     request: MailboxSyncRequest,
-    known_uids: set[int],
+    unknown_uids: list[int],
     first_added_uid: int | None,
 ) -> tuple[list[int], list[int]]:
     """Returns the UIDs added after the cursor, and the earlier ones that may be within `since`."""
     since = request.since
-    criteria: list[object] = ["SINCE", get_search_date(since)] if since else []
-    if since and first_added_uid:
-        criteria = ["OR", *criteria, "UID", f"{first_added_uid}:*"]
-    uids = [uid for uid in search_candidates(connection, criteria) if uid not in known_uids]
     if first_added_uid is None:
-        return [], uids
-    backlog_uids = [uid for uid in uids if uid < first_added_uid]
+        return [], unknown_uids
+    backlog_uids = [uid for uid in unknown_uids if uid < first_added_uid]
     if since and len(backlog_uids) <= request.limit:
         # On a refresh these are from just before `since`, and dates cost less than summaries.
         arrival_times = fetch_arrival_times(connection, backlog_uids)
         recent_uids = {uid for uid, time in arrival_times.items() if time >= since}
         backlog_uids = [uid for uid in backlog_uids if uid in recent_uids]
-    return [uid for uid in uids if uid >= first_added_uid], backlog_uids
+    return [uid for uid in unknown_uids if uid >= first_added_uid], backlog_uids
 
 
 def _take_newest(

@@ -62,7 +62,7 @@ def run_transfer_command(
     for batch in format_uid_batches(uids):
         connection.client.discard_responses()
         connection.run_commands(f"UID {command} {batch} {quote_mailbox(destination)}")
-        fields = (connection.client.pop_response_code("COPYUID") or "").split()
+        fields = (connection.client.pop_response_line("COPYUID") or "").split()
         if len(fields) == 3 and connection.has_capability("UIDPLUS"):
             uid_validity = int(fields[0])
             destination_uids.update(_pair_uids(connection, fields[1], fields[2]))

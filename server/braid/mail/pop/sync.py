@@ -4,7 +4,6 @@ Reading an arrival time costs a command per message, so the scan relies on serve
 messages in the order of delivery, and tolerates LOOKAHEAD_COUNT of them out of order.
 """
 
-from bisect import bisect_left
 from collections.abc import Callable, Sequence
 from datetime import datetime
 
@@ -99,8 +98,8 @@ def _sync_inbox(
     pending_uidls = set(added_uidls) - page_uidls
     remaining_count = len(pending_uidls)
     if remaining and backlog:
-        unsent_uidls = [uidl for uidl in backlog_uidls if uidl not in page_uidls]
-        remaining_count += _estimate_recent_count(load_summaries, unsent_uidls, since)
+        backlog_count = _estimate_backlog_count(backlog, len(backlog_uidls), since)
+        remaining_count += backlog_count - len(page_uidls.intersection(backlog_uidls))
     next_known_uidls = known_uidls.intersection(uidls) | page_uidls
     synced_since = get_synced_since(since, (message.received_at for message in remaining))
     next_cursor = PopCursor(
@@ -161,12 +160,15 @@ def _scan_messages(
     return _sort_newest_first(matches)
 
 
-def _estimate_recent_count(
-    load_summaries: SummaryLoader, uidls: list[str], since: datetime | None
+def _estimate_backlog_count(
+    scanned: list[MessageSummary], backlog_count: int, since: datetime | None
 ) -> int:
-    if since is None:
-        return len(uidls)
-    return bisect_left(uidls, True, key=lambda uidl: load_summaries([uidl])[0].received_at < since)
+    """Extends the rate at which the `scanned` messages arrived back to `since`."""
+    newest_time, oldest_time = scanned[0].received_at, scanned[-1].received_at
+    if since is None or newest_time == oldest_time:
+        return backlog_count
+    estimate = round(len(scanned) * ((newest_time - since) / (newest_time - oldest_time)))
+    return min(estimate, backlog_count)
 
 
 def _sort_newest_first(messages: list[MessageSummary]) -> list[MessageSummary]:

@@ -4,7 +4,7 @@ import random
 from braid.mime.limits import MAX_MIME_DEPTH
 from tests.support.backend_client import get_subjects
 from tests.support.error_codes import expect_error_code
-from tests.support.raw_messages import NOW
+from tests.support.raw_messages import NOW, create_raw_message
 
 PROTOCOLS = ["IMAP", "POP"]
 FILE_CONTENT = random.Random(1).randbytes(1000)
@@ -48,6 +48,13 @@ def test_attachment_downloads_by_the_part_id_of_its_summary(client, other_client
     [attachment] = message.attachments
     assert attachment.filename == "résumé.pdf"
     assert b"".join(client.stream_attachment(message.uid, attachment.part_id)) == FILE_CONTENT
+
+
+def test_unquoted_filename_keeps_its_spaces(client, other_client):
+    raw_message = create_raw_message("a", attachment=FILE_CONTENT)
+    parameter = b"filename*=utf-8''r%C3%A9sum%C3%A9.pdf"
+    other_client.store_message(raw_message.replace(parameter, b"filename=My new file.pdf"), NOW)
+    assert client.sync_mailbox().messages[0].attachments[0].filename == "My new file.pdf"
 
 
 def test_attachment_content_is_included_on_request(client, other_client):
