@@ -10,13 +10,17 @@ const fullDateFormat = new Intl.DateTimeFormat(undefined, {
   day: 'numeric',
 });
 
+/** A date of the previous year omits its year up to this age. */
+const YEARLESS_DAYS = 90;
+
 /** Returns "9:32 AM", "Yesterday", "Sat", "Jan 3" or "Dec 29, 2025", by the age of `dateMs`. */
 export function formatListDate(dateMs: number, nowMs: number): string {
   const ageInDays = differenceInCalendarDays(nowMs, dateMs);
   if (ageInDays === 0) return timeFormat.format(dateMs);
   if (ageInDays === 1) return 'Yesterday';
   if (ageInDays > 1 && ageInDays < 7) return weekdayFormat.format(dateMs);
-  return (isSameYear(dateMs, nowMs) ? dayFormat : fullDateFormat).format(dateMs);
+  const isYearObvious = isSameYear(dateMs, nowMs) || (ageInDays > 0 && ageInDays < YEARLESS_DAYS);
+  return (isYearObvious ? dayFormat : fullDateFormat).format(dateMs);
 }
 
 /** Like `formatListDate`, for use inside a sentence: "9:12 AM", "yesterday", "Jan 3". */

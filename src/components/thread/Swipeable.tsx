@@ -1,5 +1,5 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -60,7 +60,6 @@ export function Swipeable({
   // Tiles are mounted only while a row is moved, which keeps scrolling cheap.
   const [side, setSide] = useRecyclingState<'leading' | 'trailing' | null>(null, [itemId]);
   const [expandedIndex, setExpandedIndex] = useRecyclingState(0, [itemId]);
-  const currentItemId = useRef(itemId);
   const leadingWidth = getRevealWidth(leadingActions.length);
   const trailingWidth = getRevealWidth(trailingActions.length);
 
@@ -82,7 +81,6 @@ export function Swipeable({
   const close = useCallback(() => closeAfter(0), [closeAfter]);
 
   useLayoutEffect(() => {
-    currentItemId.current = itemId;
     return () => {
       group.clearOpenRow(close);
       offset.set(0);
@@ -115,7 +113,7 @@ export function Swipeable({
     expansion.set(withTiming(1, { duration: durations.fast }));
     offset.set(withTiming(-rowWidth.get(), { duration: durations.fast }));
     const isApplied = await action.run();
-    if (currentItemId.current === itemId) closeAfter(isApplied ? REMOVAL_TIMEOUT_MS : 0);
+    closeAfter(isApplied ? REMOVAL_TIMEOUT_MS : 0);
   }
 
   const actions = side === 'leading' ? leadingActions : trailingActions;
@@ -139,6 +137,7 @@ export function Swipeable({
     .onStart(() => {
       startOffset.set(offset.get());
       isPastThreshold.set(false);
+      expansion.set(0);
     })
     .onUpdate((event) => {
       const minOffset = hasFullSwipe ? -rowWidth.get() : -trailingWidth;
@@ -166,8 +165,12 @@ export function Swipeable({
       const openOffset = offset.get() > 0 ? leadingWidth : -trailingWidth;
       const isOpen =
         isCompleted && projectPosition(offset.get(), event.velocityX) / openOffset > 0.4;
-      if (isOpen) offset.set(withSpring(openOffset, springs.settle));
-      else scheduleOnRN(releaseRow);
+      if (isOpen) {
+        offset.set(withSpring(openOffset, springs.settle));
+        scheduleOnRN(showSide, openOffset > 0 ? 'leading' : 'trailing');
+      } else {
+        scheduleOnRN(releaseRow);
+      }
     });
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));

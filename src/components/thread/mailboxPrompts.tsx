@@ -2,7 +2,7 @@ import { Folder, FolderPlus, Tag } from 'lucide-react-native';
 
 import { getAccount } from '@/db/accounts';
 import { listMailboxes } from '@/db/mailboxes';
-import type { MailboxRole, ThreadListItem } from '@/lib/mailTypes';
+import type { ThreadListItem } from '@/lib/mailTypes';
 import { updateAccount } from '@/sync/accounts';
 import { createMailbox } from '@/sync/actions/createMailbox';
 import type { MailContext } from '@/sync/context';
@@ -11,11 +11,7 @@ import type { Dialogs } from '../overlay/DialogProvider';
 import { hasLabel, listAccountIds, listMailboxOptions } from './mailboxOptions';
 import { MailboxPicker, type MailboxOption } from './MailboxPicker';
 
-const DEFAULT_MAILBOX_NAMES: Partial<Record<MailboxRole, string>> = {
-  ARCHIVE: 'Archive',
-  TRASH: 'Trash',
-  SPAM: 'Spam',
-};
+const ARCHIVE_NAME = 'Archive';
 
 /** The returned option is checked if every one of `items` already has that label. */
 export async function promptForLabel(
@@ -48,29 +44,23 @@ export async function promptForDestination(
   });
 }
 
-/**
- * Asks the user to create the account's mailbox for `role`, or for Archive to pick an existing one.
- * Returns false if the user declines.
- */
-export async function promptForMissingMailbox(
+/** Asks the user to create or pick the account's Archive. Returns false if they decline. */
+export async function promptForArchiveMailbox(
   context: MailContext,
   dialogs: Dialogs,
-  { accountId, role }: { accountId: string; role: MailboxRole },
+  accountId: string,
 ): Promise<boolean> {
-  const name = DEFAULT_MAILBOX_NAMES[role];
-  if (name === undefined) throw new Error(`Account ${accountId} has no ${role} mailbox.`);
   const account = await getAccount(context.db, accountId);
-  const options =
-    role === 'ARCHIVE' ? listMailboxOptions(await listMailboxes(context.db), [accountId]) : [];
+  const options = listMailboxOptions(await listMailboxes(context.db), [accountId]);
 
   const choice = await dialogs.choose<MailboxOption>({
-    title: `${account.shortName} has no ${name} folder`,
+    title: `${account.shortName} has no Archive folder`,
     message:
       options.length > 0
         ? 'Create one, or pick the folder where archived mail should go.'
-        : 'Create one to continue.',
+        : 'Create one to keep your archived mail in.',
     choices: [
-      { value: { name }, label: `Create “${name}”`, icon: FolderPlus },
+      { value: { name: ARCHIVE_NAME }, label: `Create “${ARCHIVE_NAME}”`, icon: FolderPlus },
       ...options.map((option) => ({
         value: option,
         label: option.name,
@@ -82,7 +72,8 @@ export async function promptForMissingMailbox(
   });
   if (choice === null) return false;
 
-  if (choice.mailboxId === undefined) await createMailbox(context, accountId, name, role);
+  if (choice.mailboxId === undefined)
+    await createMailbox(context, accountId, choice.name, 'ARCHIVE');
   else await updateAccount(context, accountId, { archiveMailboxId: choice.mailboxId });
   return true;
 }

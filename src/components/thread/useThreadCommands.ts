@@ -8,7 +8,7 @@ import type { ThreadListItem } from '@/lib/mailTypes';
 import {
   archiveThreads,
   deleteThreadsPermanently,
-  MissingMailboxError,
+  listAccountsWithoutArchive,
   moveThreads,
   moveThreadsByName,
   moveThreadsToInbox,
@@ -26,7 +26,7 @@ import { actionTints } from '@/theme';
 
 import { useDialogs, type Dialogs } from '../overlay/DialogProvider';
 import type { Toast } from '../overlay/ToastView';
-import { promptForDestination, promptForLabel, promptForMissingMailbox } from './mailboxPrompts';
+import { promptForArchiveMailbox, promptForDestination, promptForLabel } from './mailboxPrompts';
 import { useChangeReporter, type ChangeReporter } from './useChangeReporter';
 
 export type ThreadSource = ThreadTarget['source'];
@@ -78,22 +78,23 @@ function createThreadCommands(
     return { threadIds: items.flatMap((item) => item.threadIds), source };
   }
 
-  /** Applies `change`, first asking for each mailbox that it needs and an account lacks. */
   async function applyChange(
     items: ThreadListItem[],
     toast: Toast | null,
     change: (target: ThreadTarget) => Promise<Undoable | void>,
   ): Promise<boolean> {
-    try {
-      const undoable = (await change(toTarget(items))) ?? undefined;
-      const suffix = items.length > 1 ? ` · ${formatQuantity(items.length, 'conversation')}` : '';
-      if (toast) announce({ ...toast, message: toast.message + suffix }, undoable);
-      return true;
-    } catch (error) {
-      if (!(error instanceof MissingMailboxError)) throw error;
-      const isResolved = await promptForMissingMailbox(context, dialogs, error);
-      return isResolved && applyChange(items, toast, change);
+    const undoable = (await change(toTarget(items))) ?? undefined;
+    const suffix = items.length > 1 ? ` · ${formatQuantity(items.length, 'conversation')}` : '';
+    if (toast) announce({ ...toast, message: toast.message + suffix }, undoable);
+    return true;
+  }
+
+  async function archive(items: ThreadListItem[]): Promise<boolean> {
+    for (const account of await listAccountsWithoutArchive(context, toTarget(items).threadIds)) {
+      if (!(await promptForArchiveMailbox(context, dialogs, account.id))) return false;
     }
+    const toast = { message: 'Archived', icon: Archive, iconTint: actionTints.archive };
+    return applyChange(items, toast, (target) => archiveThreads(context, target));
   }
 
   async function remove(items: ThreadListItem[]): Promise<boolean> {
@@ -148,12 +149,7 @@ function createThreadCommands(
     remove: (items) => run(() => remove(items)),
     label: (items) => run(() => label(items)),
     move: (items) => run(() => move(items)),
-    archive: (items) =>
-      runChange(
-        items,
-        { message: 'Archived', icon: Archive, iconTint: actionTints.archive },
-        (target) => archiveThreads(context, target),
-      ),
+    archive: (items) => run(() => archive(items)),
     moveToInbox: (items) =>
       runChange(items, { message: 'Moved to Inbox', icon: Inbox }, (target) =>
         moveThreadsToInbox(context, target),

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import type { Account } from '@/db/schema/accounts';
@@ -24,6 +24,16 @@ export function AccountChips({
   const { system } = useServices();
   const counts = useUnreadCounts().data;
 
+  const { width } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const chipCenters = useRef(new Map<string | undefined, number>());
+
+  // An account that is chosen in the Accounts pane may have its chip off screen.
+  useEffect(() => {
+    const center = chipCenters.current.get(selectedAccountId) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, center - width / 2) });
+  }, [selectedAccountId, width]);
+
   function selectAccount(accountId: string | null): void {
     system.playHaptic('selection');
     onSelect(accountId);
@@ -31,6 +41,7 @@ export function AccountChips({
 
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       testID="account-chips"
       showsHorizontalScrollIndicator={false}
@@ -58,6 +69,9 @@ export function AccountChips({
             count={count}
             isSelected={isSelected}
             disabled={isDisabled}
+            onLayout={({ nativeEvent: { layout } }) =>
+              chipCenters.current.set(account.id, layout.x + layout.width / 2)
+            }
             onPress={() => selectAccount(isSelected ? null : account.id)}
           />
         );

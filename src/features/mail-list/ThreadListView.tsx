@@ -118,9 +118,14 @@ export function ThreadListView({
         onEndReachedThreshold={1}
         contentContainerStyle={{ paddingBottom }}
       />
+      {isScrolled && <View style={[styles.topEdge, { backgroundColor: colors.separator }]} />}
       {newRowCount > 0 && <NewMailPill count={newRowCount} onPress={showNewMail} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 }, placeholder: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  placeholder: { flexGrow: 1 },
+  topEdge: { position: 'absolute', top: 0, right: 0, left: 0, height: StyleSheet.hairlineWidth },
+});

@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestHarness } from '@/testing/harness';
+import { renderHookWithProviders } from '@/testing/render';
+
+import { useDialogs } from './DialogProvider';
+import { useToast } from './ToastProvider';
+
+const CONFIRMATION = { title: 'Delete it?', confirmLabel: 'Delete' };
+
+function renderOverlays() {
+  const harness = createTestHarness();
+  const { result } = renderHookWithProviders(
+    () => ({ dialogs: useDialogs(), showToast: useToast() }),
+    { harness },
+  );
+  return { ...result.current, clock: harness.clock };
+}
+
+/** Wraps the pending promise, which an async function would otherwise wait for. */
+function openDialog<Value>(open: () => Promise<Value>) {
+  const dialog = { outcome: new Promise<Value>(() => {}) };
+  act(() => {
+    dialog.outcome = open();
+  });
+  return dialog;
+}
+
+describe('dialogs', () => {
+  it.each([
+    ['Delete', true],
+    ['Cancel', false],
+    ['Dismiss', false],
+  ])('resolves a confirmation after a press on %s', async (name, expected) => {
+    const { dialogs } = renderOverlays();
+    const { outcome } = openDialog(() => dialogs.confirm(CONFIRMATION));
+
+    fireEvent.press(screen.getByRole('button', { name }));
+
+    expect(await outcome).toBe(expected);
+  });
+
+  it('resolves a choice to its value', async () => {
+    const { dialogs } = renderOverlays();
+    const choices = [
+      { value: 0, label: 'Off' },
+      { value: 5, label: 'Every 5 min' },
+    ];
+    const { outcome } = openDialog(() =>
+      dialogs.choose({ title: 'Interval', choices, selectedValue: 5 }),
+    );
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Off', checked: false }));
+
+    expect(await outcome).toBe(0);
+  });
+
+  it('dismisses an open dialog when another opens', async () => {
+    const { dialogs } = renderOverlays();
+    const first = openDialog(() => dialogs.confirm(CONFIRMATION));
+
+    openDialog(() => dialogs.confirm({ title: 'Leave?', confirmLabel: 'Leave' }));
+
+    expect(await first.outcome).toBe(false);
+    expect(screen.getByText('Leave?')).toBeOnTheScreen();
+  });
+});
+
+describe('toasts', () => {
+  it('hides a toast after its duration', async () => {
+    const { showToast, clock } = renderOverlays();
+    act(() => showToast({ message: 'Archived', durationMs: 1000 }));
+
+    await act(async () => clock.advance(1000));
+
+    expect(screen.queryByText('Archived')).toBeNull();
+  });
+
+  it('gives a replacing toast its whole duration', async () => {
+    const { showToast, clock } = renderOverlays();
+    act(() => showToast({ message: 'Archived', durationMs: 1000 }));
+    await act(async () => clock.advance(900));
+
+    act(() => showToast({ message: 'Deleted', durationMs: 1000 }));
+    await act(async () => clock.advance(900));
+
+    expect(screen.getByText('Deleted')).toBeOnTheScreen();
+  });
+
+  it('runs its action once after a double tap', async () => {
+    const { showToast } = renderOverlays();
+    const onPress = jest.fn();
+    act(() => showToast({ message: 'Archived', action: { label: 'Undo', onPress } }));
+    const button = screen.getByRole('button', { name: 'Undo' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
