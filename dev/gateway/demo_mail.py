@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from itertools import cycle
+from uuid import uuid4
+from zlib import crc32
 
 from braid.clock import Clock, get_current_time
 from dev.gateway.demo_accounts import DEMO_ACCOUNTS
@@ -47,7 +49,9 @@ class DemoMail:
             incoming = next(self._incoming)
             spec = incoming.message.model_copy(update={"unread": True})
             thread = ThreadSpec(subject=incoming.subject, messages=[spec])
-            [message] = build_thread(thread, incoming.account, self._clock(), self._images_url)
+            [message] = build_thread(
+                thread, uuid4().hex, incoming.account, self._clock(), self._images_url
+            )
             self._deliver_message(Delivery(incoming.account, ["INBOX"], message))
 
     def _build_deliveries(self, now: datetime) -> list[Delivery]:
@@ -55,8 +59,11 @@ class DemoMail:
         deliveries = []
         for account in DEMO_ACCOUNTS:
             threads = read_fixture_file(f"mail/{account.short_name.lower()}.yaml", list[ThreadSpec])
-            for thread in threads:
-                for message in build_thread(thread, account.email, now, self._images_url):
+            for index, thread in enumerate(threads):
+                thread_id = f"{account.short_name.lower()}-{index}"
+                for message in build_thread(
+                    thread, thread_id, account.email, now, self._images_url
+                ):
                     is_sent = message.spec.sender == "me" and thread.mailboxes != ["Drafts"]
                     paths = ["Sent"] if is_sent else thread.mailboxes
                     deliveries.append(Delivery(account.email, paths, message))
@@ -74,5 +81,7 @@ class DemoMail:
                 account, message.raw_message, message.date, message.sender.domain, spec.dmarc
             )
         stored.seen, stored.flagged = not spec.unread, spec.starred
+        # A restart keeps the id, so that the app does not store a POP message a second time.
+        stored.stable_id = str(crc32(message.message_id.encode()))
         for path in delivery.mailbox_paths:
             account.add_message(stored, account.create_mailbox(path))

@@ -1,5 +1,6 @@
 """One account of the in-memory mail server: its mailboxes and messages."""
 
+import time
 from dataclasses import dataclass, field
 from datetime import datetime
 from functools import cached_property
@@ -37,7 +38,7 @@ SYSTEM_MAILBOXES: dict[AccountKind, dict[str, MailboxRole]] = {
 EXCLUSIVE_ROLES = ("TRASH", "SPAM")
 
 # Like Gmail's, these ids exceed JavaScript's safe integers.
-_stable_ids = count(1_700_000_000_000_000_001)
+_stable_ids = count(time.time_ns())
 
 
 @dataclass(eq=False)

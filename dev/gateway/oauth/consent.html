@@ -5,10 +5,27 @@
   <title>Sign in</title>
   <link rel="icon" href="data:," />
   <style>
-    :root { color-scheme: light dark; font: 17px system-ui, sans-serif; }
-    form, label { display: grid; gap: 12px; }
-    form { max-width: 320px; margin: 48px auto; }
-    input, button { min-height: 44px; padding: 0 12px; font: inherit; }
+    :root {
+      color-scheme: light dark;
+      font:
+        17px system-ui,
+        sans-serif;
+    }
+    form,
+    label {
+      display: grid;
+      gap: 12px;
+    }
+    form {
+      max-width: 320px;
+      margin: 48px auto;
+    }
+    input,
+    button {
+      min-height: 44px;
+      padding: 0 12px;
+      font: inherit;
+    }
   </style>
   <form method="post">
     <h1>Let Braid use your mail?</h1>

@@ -53,6 +53,14 @@ def test_reset_changes_uid_validity(store, demo_mail):
     assert store.accounts["sam@rivera.test"].uid_validity != uid_validity
 
 
+def test_reset_keeps_the_stable_ids(store, demo_mail):
+    stable_ids = [message.stable_id for message in list_inbox_messages(store)]
+
+    demo_mail.reset_accounts()
+
+    assert [message.stable_id for message in list_inbox_messages(store)] == stable_ids
+
+
 def test_each_delivery_adds_an_unread_message(store, demo_mail):
     earlier_messages = set(list_inbox_messages(store))
 
