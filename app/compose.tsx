@@ -10,9 +10,14 @@ export default function ComposeRoute(): ReactElement {
   // useLocalSearchParams decodes each value a second time, which corrupts a mailto: URL.
   const params: ComposeParams = useRoute().params ?? {};
 
+  function dismissScreens(screenCount: number): void {
+    // A second tap during the closing animation must not close the screen beneath.
+    if (navigation.isFocused()) router.dismiss(screenCount);
+  }
+
   function closeWithConversation(): void {
     const previousRoute = navigation.getState()?.routes.at(-2);
-    router.dismiss(previousRoute?.name === 'thread/[threadId]' ? 2 : 1);
+    dismissScreens(previousRoute?.name === 'thread/[threadId]' ? 2 : 1);
   }
 
   return (
@@ -20,7 +25,7 @@ export default function ComposeRoute(): ReactElement {
       // A link that arrives while Compose is open replaces the params and starts another draft.
       key={JSON.stringify(params)}
       request={parseComposeParams(params)}
-      onClose={router.back}
+      onClose={() => dismissScreens(1)}
       onCloseAfterArchive={closeWithConversation}
     />
   );

@@ -16,7 +16,7 @@ export function OutboxBanner({ style }: { style?: StyleProp<ViewStyle> }): React
   const { data: drafts = [] } = useOutbox();
   const failedDrafts = drafts.filter((draft) => draft.state === 'FAILED');
   const delayedCount = drafts.filter((draft) => !isOnline || draft.attemptCount > 0).length;
-  const action = { label: 'Open Outbox', onPress: () => router.push('/outbox') };
+  const action = { label: 'Outbox', onPress: () => router.push('/outbox') };
 
   if (failedDrafts.length > 0) {
     const isCertain = failedDrafts.every((draft) => draft.unconfirmedSince === null);

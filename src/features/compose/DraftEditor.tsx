@@ -1,4 +1,5 @@
 import { useStore } from '@tanstack/react-form';
+import { RemoveFormatting } from 'lucide-react-native';
 import { useRef, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import {
@@ -6,6 +7,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
+import { Banner } from '@/components/Banner';
 import { Screen, ScreenHeader, useBottomBarInset } from '@/components/Screen';
 import { useAndroidBack } from '@/components/useAndroidBack';
 import { RECIPIENT_FIELDS, type ComposeMode, type RecipientField } from '@/lib/compose/types';
@@ -88,6 +90,9 @@ export function DraftEditor({
         bottomOffset={TOOLBAR_HEIGHT + (activeField ? SUGGESTION_CLEARANCE : spacing.xl)}
         contentContainerStyle={[styles.content, { paddingBottom: TOOLBAR_HEIGHT + bottomInset }]}
       >
+        {opened.losesFormatting && (
+          <Banner icon={RemoveFormatting} message="Editing here removes this draft’s formatting" />
+        )}
         <ComposeFields
           draft={draft}
           form={form}

@@ -39,6 +39,7 @@ export function FieldRow({ label, error, children }: FieldRowProps): ReactElemen
           variant="caption"
           color="dangerText"
           role="alert"
+          numberOfLines={3}
           style={[styles.error, { marginLeft: labelWidth }]}
         >
           {error}

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 
 import { useDialogs } from '@/components/overlay/DialogProvider';
 import { useToast } from '@/components/overlay/ToastProvider';
-import { promptForMissingMailbox } from '@/components/thread/mailboxPrompts';
+import { promptForArchiveMailbox } from '@/components/thread/mailboxPrompts';
 import { findMessage, listMessageStatesInThreads } from '@/db/messages';
 import type { Draft } from '@/db/schema/drafts';
 import { getThreadDetail } from '@/db/threads';
@@ -48,8 +48,7 @@ export function useSendDraft(
     if (!detail) return [];
     const { threadIds } = detail.item;
     for (const account of await listAccountsWithoutArchive(context, threadIds)) {
-      const missingMailbox = { accountId: account.id, role: 'ARCHIVE' } as const;
-      if (!(await promptForMissingMailbox(context, dialogs, missingMailbox))) return null;
+      if (!(await promptForArchiveMailbox(context, dialogs, account.id))) return null;
     }
     return (await listMessageStatesInThreads(context.db, threadIds)).map(({ id }) => id);
   }
@@ -70,6 +69,7 @@ export function useSendDraft(
       autosaver.schedule(content);
       await autosaver.flush();
       await queueDraft(context, draft.id, archiveMessageIds);
+      await autosaver.stop();
     } catch (error) {
       showToast(SAVE_FAILURE_TOAST);
       throw error;

@@ -13,7 +13,8 @@ const EMAIL_PATTERN = new RegExp(`^${ATOM}(?:\\.${ATOM})*@${LABEL}(?:\\.${LABEL}
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\0]/g;
 const SEPARATOR = /[,;\r\n，；、]/;
 const SEGMENT = /(?:"[^"\r\n]*"|\([^()@\r\n]*\)|[^,;\r\n，；、])+/g;
-const NAME_AND_ADDRESS = /(.*?)([<([]?)\s*([^\s<>()[\]"]+@[^\s<>()[\]"]+)\s*[>)\]]?/g;
+// Sticky and bounded, so that pasted prose is scanned in linear time.
+const NAME_AND_ADDRESS = /(.*?)([<([]?)\s*([^\s<>()[\]"]{1,254}@[^\s<>()[\]"]+)\s*[>)\]]?/gy;
 // "Rivera, Sam <sam@…>", as Outlook copies it. A lowercase word is a mistyped address instead.
 const UNQUOTED_SURNAME = /(^|[;\n>,])\s*(\p{Lu}[^,;\n<>@"]*),([^,;\n<>@"]+?) *</gu;
 

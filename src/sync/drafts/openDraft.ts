@@ -1,4 +1,5 @@
 import { findDraft, findDraftByServerMessage } from '@/db/drafts';
+import { findMessageBody } from '@/db/messageBodies';
 import { findMessage } from '@/db/messages';
 import type { Draft } from '@/db/schema/drafts';
 import type { MailtoFields } from '@/lib/compose/mailto';
@@ -25,6 +26,8 @@ export interface OpenedDraft {
   isStored: boolean;
   /** Null unless the draft answers a message that is still stored. */
   replyRecipients: ReplyRecipients | null;
+  /** True for another client's HTML draft, which an edit turns into plain text. */
+  losesFormatting: boolean;
 }
 
 export type OpenDraftResult = OpenedDraft | { status: 'missing' | 'inOutbox' | 'noAccount' };
@@ -39,7 +42,10 @@ async function describeDraft(
   const original =
     draft.replyToMessageId && (await findMessage(context.db, draft.replyToMessageId));
   const replyRecipients = original ? await loadReplyRecipients(context, original) : null;
-  return { status: 'opened', draft, isStored, replyRecipients };
+  const serverCopyId = isStored ? null : draft.serverMessageId;
+  const serverBody = serverCopyId ? await findMessageBody(context.db, serverCopyId) : undefined;
+  const losesFormatting = Boolean(serverBody?.bodyHtml);
+  return { status: 'opened', draft, isStored, replyRecipients, losesFormatting };
 }
 
 /** Rejects with a `GatewayError` if a forward's or server draft's body cannot be downloaded. */
