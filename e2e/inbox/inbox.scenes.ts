@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { scene as base } from '../support/scenes';
 import { MailList } from './MailList';
 
@@ -11,7 +13,8 @@ const SECOND_SUBJECT = 'Check in for Lisbon';
 scene('mail list', async ({ page, list, touch, demo: _demo, capture }) => {
   await page.getByTestId('avatar-logo').first().waitFor();
   await capture('inbox-first-run');
-  await list.getButton('Not now').tap();
+  await list.getButton('Use contact photos').tap();
+  await page.getByTestId('avatar-contactPhoto').first().waitFor();
   await capture('inbox');
 
   await touch.swipe(list.getRow(SECOND_SUBJECT), { x: -130 });
@@ -31,6 +34,7 @@ scene('mail list', async ({ page, list, touch, demo: _demo, capture }) => {
 });
 
 scene('panes', async ({ list, demo: _demo, capture }) => {
+  await list.getButton('Use contact photos').tap();
   await list.getButton('Folders').tap();
   await capture('folders-unified');
   await list.getButton('Accounts').tap();
@@ -43,7 +47,7 @@ scene('panes', async ({ list, demo: _demo, capture }) => {
 });
 
 scene('mail list states', async ({ app, page, list, gateway, demo, capture }) => {
-  await list.getButton('Not now').tap();
+  await list.getButton('Use contact photos').tap();
   await list.scrollTo(500);
   await gateway.deliverDemoMail();
   await app.syncAccounts();
@@ -63,4 +67,54 @@ scene('mail list states', async ({ app, page, list, gateway, demo, capture }) =>
   await demo.studio.changePassword('changed elsewhere');
   await app.syncAccounts();
   await capture('inbox-account-failing');
+});
+
+scene('unusual mail', async ({ app, page, list, createUser, capture }) => {
+  const user = await createUser({ mailboxes: ['Sent', 'Trash', 'Done'] });
+  await user.addMessages([
+    {
+      from: 'ليلى حداد <layla@sender.test>',
+      subject: 'موعد الاجتماع القادم',
+      text: 'هل يناسبك الخميس؟',
+    },
+    { from: 'noreply@a-very-long-subdomain.notifications.sender.test', subject: '', text: '' },
+    {
+      from: 'Maximiliane Featherstonehaugh-Cholmondeley <max@sender.test>',
+      subject: 'Minutes of the extraordinary general meeting of the allotment society',
+      flagged: true,
+    },
+  ]);
+  await list.addAccounts({ 'Allotment society': user });
+  await list.getButton('Not now').tap();
+  await capture('inbox-one-account');
+
+  await list.runSwipeAction('Minutes', 'Archive');
+  await capture('inbox-no-archive-folder');
+  await list.getButton('Cancel').tap();
+
+  await app.navigate('/settings');
+  await page.getByRole('switch', { name: 'Show avatars' }).tap();
+  await list.getButton('Back').tap();
+  await capture('inbox-no-avatars');
+  await list.getButton('Select').tap();
+  await list.getRow('Minutes').tap();
+  await capture('inbox-no-avatars-selection');
+});
+
+scene('first sync', async ({ app, page, list, user, capture }) => {
+  await user.addMessages(
+    Array.from({ length: 120 }, (_, index) => ({ subject: `Report ${index}` })),
+  );
+  const heldRoutes: Route[] = [];
+  await page.route('**/mail/sync', (route) => void heldRoutes.push(route));
+  const addition = app.addAccount(user, { shortName: 'Work' });
+  await page.getByRole('progressbar', { name: 'Loading messages' }).waitFor();
+  await capture('inbox-loading');
+
+  await heldRoutes.shift()?.continue();
+  await list.rows.first().waitFor();
+  await capture('inbox-first-sync');
+
+  await page.unrouteAll();
+  await addition;
 });

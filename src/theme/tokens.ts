@@ -150,7 +150,7 @@ export const MIN_TOUCH_SIZE = 44;
 export const springs = {
   press: { damping: 18, stiffness: 420, mass: 0.6 },
   /** Critically damped, for surfaces that follow a finger. */
-  settle: { damping: 36, stiffness: 340, mass: 1, overshootClamping: true },
+  settle: { damping: 37, stiffness: 340, mass: 1 },
 } as const;
 
 export const durations = { fast: 140, normal: 220 } as const;

@@ -1,4 +1,12 @@
-import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
@@ -31,6 +39,8 @@ export interface SheetPanelProps {
   message?: string;
   /** The accessible name of a sheet without a `title`. */
   label?: string;
+  /** Where content that overflows starts: 0 is its top and 1 its end. */
+  initialScrollFraction?: number;
   children: ReactNode;
 }
 
@@ -45,6 +55,7 @@ export function SheetPanel({
   title,
   message,
   label = title,
+  initialScrollFraction = 0,
   children,
 }: SheetPanelProps): ReactElement {
   const theme = useTheme();
@@ -62,7 +73,16 @@ export function SheetPanel({
   const dragOffset = useSharedValue(0);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
-  const isScrollable = contentHeight > viewportHeight + 1;
+  const isScrollable = viewportHeight > 0 && contentHeight > viewportHeight + 1;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  const scrollToInitialOffset = useEffectEvent(() => {
+    const y = initialScrollFraction * (contentHeight - viewportHeight);
+    if (y > 0) scrollViewRef.current?.scrollTo({ y, animated: false });
+  });
+  useEffect(() => {
+    if (isScrollable) scrollToInitialOffset();
+  }, [isScrollable]);
 
   useAndroidBack(isOpen, onClose);
 
@@ -137,6 +157,7 @@ export function SheetPanel({
             </View>
           </GestureDetector>
           <ScrollView
+            ref={scrollViewRef}
             scrollEnabled={isScrollable}
             keyboardShouldPersistTaps="handled"
             onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}

@@ -14,7 +14,6 @@ import { runInBackground } from '@/sync/context';
 import { spacing } from '@/theme';
 
 import { AccountChips } from './AccountChips';
-import { ListFooter } from './ListFooter';
 import { ListPlaceholder } from './ListPlaceholder';
 import { ListToolbar } from './ListToolbar';
 import { SelectionHeader } from './SelectionHeader';
@@ -32,11 +31,9 @@ export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): Re
   const selection = useListSelection();
   const { selector, accounts, scopeAccounts, account, selectAccount, selectView } = selection;
   const { title, scopeName, status, isMailboxMissing } = useListHeading(selection);
-  const { list, openThread, refresh, markAllRead } = useMailList(
-    selector,
-    `${title} (${scopeName})`,
-  );
-  const multiSelect = useMultiSelect(selector, list.rows);
+  const mailList = useMailList(selector, `${title} (${scopeName})`);
+  const { list, visibleRows, openThread, refresh, markAllRead } = mailList;
+  const multiSelect = useMultiSelect(selector, visibleRows);
   const isSelecting = multiSelect.selectedIds !== null;
   const isDrafts = selector.view === 'drafts';
   const hasLocalDrafts = useLocalDrafts(account?.id ?? null).length > 0;
@@ -51,10 +48,6 @@ export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): Re
     if (isMailboxMissing) selectView('inbox');
   }, [isMailboxMissing, selectView]);
 
-  function loadNextPage(): void {
-    if (list.hasMore && !list.isLoadingMore && !list.loadMoreError) list.loadMore();
-  }
-
   function renderListHeader(): ReactElement | null {
     if (isDrafts) return <DraftList accountId={account?.id ?? null} />;
     return selector.view === 'inbox' && list.rows.length > 0 ? <ContactPhotosCard /> : null;
@@ -68,7 +61,7 @@ export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): Re
         onToggleSelection={multiSelect.toggle}
       >
         {isSelecting ? (
-          <SelectionHeader multiSelect={multiSelect} rows={list.rows} />
+          <SelectionHeader multiSelect={multiSelect} rows={visibleRows} />
         ) : (
           <TopBar
             view={selector.view}
@@ -93,17 +86,14 @@ export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): Re
         <View style={styles.list}>
           <ThreadListView
             key={JSON.stringify(selector)}
-            rows={list.rows}
+            mailList={mailList}
             selectedIds={multiSelect.selectedIds}
             header={renderListHeader()}
-            footer={<ListFooter list={list} />}
             placeholder={
               isDrafts && hasLocalDrafts ? null : (
                 <ListPlaceholder selector={selector} accounts={scopeAccounts} list={list} />
               )
             }
-            onRefresh={refresh}
-            onEndReached={loadNextPage}
           />
         </View>
         {isSelecting ? (

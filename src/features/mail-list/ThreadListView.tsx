@@ -6,25 +6,22 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useBottomBarInset } from '@/components/Screen';
 import { SwipeableThreadRow } from '@/components/thread/SwipeableThreadRow';
 import { useThreadListContext } from '@/components/thread/ThreadListProvider';
-import type { ThreadListItem } from '@/lib/mailTypes';
 import { runInBackground } from '@/sync/context';
 import { spacing, useTheme } from '@/theme';
 
 import { BOTTOM_BAR_HEIGHT } from './BottomBar';
 import { ClosingGap } from './ClosingGap';
-import { useHeldRows } from './heldRows';
 import { isGap, useListEntries, type ListEntry } from './listEntries';
+import { ListFooter } from './ListFooter';
 import { NewMailPill } from './NewMailPill';
+import type { MailList } from './useMailList';
 
 interface ThreadListViewProps {
-  rows: ThreadListItem[];
+  mailList: MailList;
   /** Null outside multi-select. */
   selectedIds: ReadonlySet<string> | null;
   header: ReactElement | null;
-  footer: ReactElement;
   placeholder: ReactElement | null;
-  onRefresh(): Promise<void>;
-  onEndReached(): void;
 }
 
 /** Below this scroll offset the list counts as being at the top, and new mail appears at once. */
@@ -41,13 +38,10 @@ function getEntryType(entry: ListEntry): string {
 }
 
 export function ThreadListView({
-  rows,
+  mailList,
   selectedIds,
   header,
-  footer,
   placeholder,
-  onRefresh,
-  onEndReached,
 }: ThreadListViewProps): ReactElement {
   const { colors } = useTheme();
   const { swipeGroup } = useThreadListContext();
@@ -55,9 +49,7 @@ export function ThreadListView({
   const paddingBottom = useBottomBarInset() + BOTTOM_BAR_HEIGHT + spacing.lg;
   const listRef = useRef<FlashListRef<ListEntry>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const [isScrolled, setIsScrolled] = useState(false);
-  if (isScrolled && rows.length === 0) setIsScrolled(false);
-  const { visibleRows, newRowCount } = useHeldRows(rows, isScrolled);
+  const { list, visibleRows, newRowCount, isScrolled, setScrolled } = mailList;
   const entries = useListEntries(visibleRows, !isMotionReduced);
 
   const renderEntry = useCallback<ListRenderItem<ListEntry>>(
@@ -72,11 +64,11 @@ export function ThreadListView({
 
   function refresh(): void {
     setIsRefreshing(true);
-    runInBackground(onRefresh().finally(() => setIsRefreshing(false)));
+    runInBackground(mailList.refresh().finally(() => setIsRefreshing(false)));
   }
 
   function showNewMail(): void {
-    setIsScrolled(false);
+    setScrolled(false);
     listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
   }
 
@@ -84,7 +76,7 @@ export function ThreadListView({
     <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.textTertiary} />
   );
 
-  if (rows.length === 0) {
+  if (list.rows.length === 0) {
     return (
       <ScrollView
         testID="thread-list"
@@ -107,14 +99,14 @@ export function ThreadListView({
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
         ListHeaderComponent={header}
-        ListFooterComponent={footer}
+        ListFooterComponent={<ListFooter list={list} />}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={NO_POSITION_CORRECTION}
         onScroll={(event) => {
           swipeGroup.closeOpenRow();
-          setIsScrolled(event.nativeEvent.contentOffset.y > TOP_THRESHOLD);
+          setScrolled(event.nativeEvent.contentOffset.y > TOP_THRESHOLD);
         }}
-        onEndReached={onEndReached}
+        onEndReached={mailList.loadNextPage}
         onEndReachedThreshold={1}
         contentContainerStyle={{ paddingBottom }}
       />

@@ -3,12 +3,19 @@ import { useCallback } from 'react';
 import { useThreadList, type ThreadList } from '@/hooks/useThreadList';
 import type { ThreadListItem, ThreadListSelector } from '@/lib/mailTypes';
 
+import { useHeldRows } from './heldRows';
 import { useListState } from './useListState';
 import { useMarkAllRead } from './useMarkAllRead';
 import { useOpenThread } from './useOpenThread';
 
-interface MailList {
+export interface MailList {
   list: ThreadList;
+  /** The rows of `list`, without the new mail that is held back while `isScrolled`. */
+  visibleRows: ThreadListItem[];
+  newRowCount: number;
+  isScrolled: boolean;
+  setScrolled(isScrolled: boolean): void;
+  loadNextPage(): void;
   openThread(item: ThreadListItem): void;
   refresh(): Promise<void>;
   markAllRead(): Promise<void>;
@@ -20,6 +27,9 @@ const NO_THREAD_IDS: string[] = [];
 export function useMailList(selector: ThreadListSelector, listName: string): MailList {
   const [retainedThreadIds, updateRetainedThreadIds] = useListState(selector, NO_THREAD_IDS);
   const list = useThreadList(selector, retainedThreadIds);
+  const [isScrolled, updateIsScrolled] = useListState(selector, false);
+  if (isScrolled && list.rows.length === 0) updateIsScrolled(() => false);
+  const { visibleRows, newRowCount } = useHeldRows(list.rows, isScrolled);
   const navigateToThread = useOpenThread(selector);
   const markListRead = useMarkAllRead(selector, listName);
 
@@ -39,6 +49,15 @@ export function useMailList(selector: ThreadListSelector, listName: string): Mai
 
   return {
     list,
+    visibleRows,
+    newRowCount,
+    isScrolled,
+    setScrolled: (value) => {
+      if (value !== isScrolled) updateIsScrolled(() => value);
+    },
+    loadNextPage: () => {
+      if (list.hasMore && !list.isLoadingMore && !list.loadMoreError) list.loadMore();
+    },
     openThread,
     refresh: () => {
       releaseRetainedThreads();

@@ -68,6 +68,7 @@ export function PaneLayer({
     <Animated.View style={[styles.layer, { boxShadow: shadows.pane }, layerStyle]}>
       <View
         aria-hidden={!isActive}
+        collapsable={false}
         style={[
           styles.content,
           { backgroundColor: colors.surface },
