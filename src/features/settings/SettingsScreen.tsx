@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactElement {
         <ListSection title="Mail" footer="Braid only checks while it’s open.">
           <SwitchRow
             title="Merge duplicates"
-            subtitle="One row for mail sent to two accounts"
+            subtitle="Same mail, one row"
             icon={Merge}
             hue="green"
             isOn={settings.mergeDuplicates}

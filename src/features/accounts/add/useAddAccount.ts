@@ -39,7 +39,7 @@ export function useAddAccount(kind: AccountKind): AddAccountController {
   const [domain, setDomain] = useState<string | null>(null);
   const [prefersPassword, setPrefersPassword] = useState(false);
   const [hasEditedServers, setHasEditedServers] = useState(false);
-  const [isAdded, setIsAdded] = useState(false);
+  const [addedAccountId, setAddedAccountId] = useState<string | null>(null);
   const [defaultValues] = useState<AccountValues>({
     displayName: accounts[0]?.displayName ?? '',
     email: '',
@@ -68,9 +68,9 @@ export function useAddAccount(kind: AccountKind): AddAccountController {
     const { capabilities, credential } = login;
     const { displayName, email } = values;
     const account = { ...settings, displayName, email, capabilities, providerId: provider?.id };
-    await addAccount(context, account, credential);
+    const { id } = await addAccount(context, account, credential);
     context.services.system.playHaptic('success');
-    setIsAdded(true);
+    setAddedAccountId(id);
   }
 
   const form = useAccountForm({
@@ -79,7 +79,9 @@ export function useAddAccount(kind: AccountKind): AddAccountController {
       protocol: kind.protocol,
       isAppPassword: provider?.passwordKind === 'APP_PASSWORD',
       isPasswordRequired: !oauthConfig,
-      existingEmails: isAdded ? [] : accounts.map(({ email }) => email.toLowerCase()),
+      existingEmails: accounts
+        .filter(({ id }) => id !== addedAccountId)
+        .map(({ email }) => email.toLowerCase()),
     },
     onSubmit: testAndAddAccount,
   });
@@ -116,7 +118,8 @@ export function useAddAccount(kind: AccountKind): AddAccountController {
     signInMethod: oauthConfig ? 'oauth' : passwordMethod,
     loginState: loginTest.state,
     isDiscovering: typedDomain !== null && (typedDomain !== domain || discovery.isFetching),
-    isAdded,
+    // The mail list's route exists only once the accounts query holds an account.
+    isAdded: accounts.some(({ id }) => id === addedAccountId),
     setPrefersPassword,
   };
 }

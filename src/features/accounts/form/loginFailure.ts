@@ -49,6 +49,7 @@ export function describeLoginFailure(code: GatewayErrorCode, attempt: LoginAttem
     tls_certificate_invalid: `The certificate of ${host} can’t be trusted, so your password wasn’t sent. Check the server’s name with your provider.`,
     tls_handshake_failed: `${host} doesn’t offer this kind of encryption on port ${port}. Try another security type.`,
     starttls_unavailable: `${host} doesn’t offer STARTTLS on port ${port}, so your password wasn’t sent. Try SSL/TLS.`,
+    operation_unsupported: `${host} doesn’t take this kind of login. Try another security type, or ask your provider to turn it on.`,
     invalid_request: 'One of these settings isn’t valid. Check the servers and your username.',
   };
   const otherMessages: Partial<Record<GatewayErrorCode, string>> = {
