@@ -38,11 +38,14 @@ PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 def create_dev_app(settings: Settings, dev_settings: DevSettings) -> FastAPI:
     mail_server = dev_settings.mail_server
     authorization_server = AuthorizationServer(mail_server.register_token if mail_server else None)
-    store = MailStore(authorization_server.get_token_owner)
+    providers = ProviderTable([*KNOWN_PROVIDERS, *build_fixture_providers(dev_settings)])
+    store = MailStore(
+        authorization_server.get_token_owner,
+        is_known_host=lambda host: providers.find_by_host(host) is not None,
+    )
     demo_mail = DemoMail(store, f"{dev_settings.public_url}{IMAGES_PATH}")
     demo_mail.reset_accounts()
 
-    providers = ProviderTable([*KNOWN_PROVIDERS, *build_fixture_providers(dev_settings)])
     app = create_app(settings, _add_fixtures(build_dependencies(settings, providers), store))
     app.include_router(create_fixture_router(store, demo_mail))
     app.include_router(create_oauth_router(authorization_server))

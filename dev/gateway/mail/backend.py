@@ -118,13 +118,13 @@ class FixtureTransport:
     clock: Clock = get_current_time
 
     async def verify_login(self, account: MailAccount) -> None:
-        with self.store.open_account(account):
+        with self.store.open_account(account, is_outgoing=True):
             pass
 
     async def send_message(
         self, account: MailAccount, sender: str, recipients: Sequence[str], raw_message: bytes
     ) -> list[str]:
-        with self.store.open_account(account) as fixture:
+        with self.store.open_account(account, is_outgoing=True) as fixture:
             refused = [address for address in recipients if not address.lower().endswith(".test")]
             if len(refused) == len(recipients):
                 raise GatewayError(

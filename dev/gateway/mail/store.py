@@ -17,11 +17,14 @@ class MailStore:
     """Accounts and their messages may be used only while `lock` is held."""
 
     def __init__(
-        self, get_token_owner: Callable[[str], str | None] = lambda _access_token: None
+        self,
+        get_token_owner: Callable[[str], str | None] = lambda _access_token: None,
+        is_known_host: Callable[[str], bool] = lambda _host: True,
     ) -> None:
         self.lock = threading.RLock()
         self.accounts: dict[str, FixtureAccount] = {}
         self._get_token_owner = get_token_owner
+        self._is_known_host = is_known_host
         self._last_uid_validity = int(time.time())
 
     def create_account(
@@ -34,8 +37,13 @@ class MailStore:
             return self.accounts[email]
 
     @contextmanager
-    def open_account(self, login: MailAccount) -> Iterator[FixtureAccount]:
-        """Checks the credential, and holds the lock until the block ends."""
+    def open_account(
+        self, login: MailAccount, *, is_outgoing: bool = False
+    ) -> Iterator[FixtureAccount]:
+        """Checks the host and the credential, and holds the lock until the block ends."""
+        host = (login.outgoing if is_outgoing else login.incoming).host
+        if not self._is_known_host(host):
+            raise GatewayError(ErrorCode.HOST_NOT_FOUND, "No fixture has this host.", host=host)
         with self.lock:
             account = self.accounts.get(login.username.lower())
             if account is None or not self._is_credential_valid(account, login):

@@ -46,3 +46,12 @@ async def test_mail_to_a_real_domain_is_refused(store):
         await FixtureTransport(store).send_message(LOGIN, SENDER, ["a@example.com"], RAW_MESSAGE)
 
     assert failure.value.code is ErrorCode.RECIPIENTS_REFUSED
+
+
+async def test_login_at_an_unknown_host_fails():
+    transport = FixtureTransport(MailStore(is_known_host=lambda _host: False))
+
+    with pytest.raises(GatewayError) as failure:
+        await transport.verify_login(LOGIN)
+
+    assert failure.value.code is ErrorCode.HOST_NOT_FOUND
