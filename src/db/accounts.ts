@@ -1,4 +1,4 @@
-import { asc, eq, type Column } from 'drizzle-orm';
+import { asc, eq, sql, type Column } from 'drizzle-orm';
 
 import type { MailScope } from '@/lib/mailTypes';
 
@@ -27,6 +27,14 @@ export async function setAccountFields(
   fields: Partial<Account>,
 ): Promise<void> {
   await db.update(accounts).set(fields).where(eq(accounts.id, accountId));
+}
+
+/** An app that is killed during a sync leaves the account's state at SYNCING. */
+export async function resetInterruptedSyncs(db: Queryable): Promise<void> {
+  await db
+    .update(accounts)
+    .set({ syncState: sql`iif(${accounts.lastError} is null, 'IDLE', 'ERROR')` })
+    .where(eq(accounts.syncState, 'SYNCING'));
 }
 
 /** The one predicate that lists, counts and Mark all as read share. */

@@ -1,6 +1,8 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
 import { createSqliteDriver } from '@/testing/sqliteDriver';
 
-import { createDatabase } from './database';
+import { createDatabase, insertMissingRows } from './database';
 import { migrateDatabase } from './migrate';
 import { getSettings, saveSettings } from './settings';
 
@@ -30,6 +32,25 @@ describe('transaction', () => {
 
     expect((await getSettings(db)).theme).toBe('dark');
   });
+});
+
+it('inserts rows with their text, JSON, booleans and nulls intact', async () => {
+  const driver = createSqliteDriver();
+  const db = createDatabase(driver);
+  const notes = sqliteTable('notes', {
+    body: text(),
+    tags: text({ mode: 'json' }).$type<string[]>(),
+    isPinned: integer({ mode: 'boolean' }).default(true),
+  });
+  await driver.executeScript('create table notes (body text, tags text, is_pinned integer)');
+  const first = { body: '["007"] \' \\ \n 🧵', tags: ['"a"'], isPinned: false };
+
+  await insertMissingRows(db, notes, [first, {}]);
+
+  expect(await db.select().from(notes)).toEqual([
+    first,
+    { body: null, tags: null, isPinned: true },
+  ]);
 });
 
 describe('migrateDatabase', () => {

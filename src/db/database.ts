@@ -1,9 +1,8 @@
 import { Mutex } from 'async-mutex';
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { splitIntoChunks } from '@/lib/collections';
 import type { DatabaseDriver, SqlValue } from '@/services/types';
 
 import { migrateDatabase } from './migrate';
@@ -66,16 +65,27 @@ export function inList(column: SQLWrapper, values: Iterable<string | number>): S
   return sql`${column} in (select value from json_each(${JSON.stringify([...values])}))`;
 }
 
-// SQLite binds at most 32,766 parameters, and the widest table has about 30 columns.
-const MAX_ROWS_PER_INSERT = 500;
-
-/** Inserts any number of rows, and skips those that violate a uniqueness constraint. */
+/**
+ * Inserts any number of rows, and skips those that violate a uniqueness constraint. The rows are
+ * bound as one JSON parameter, because building a parameter per value dominates the time of a sync.
+ */
 export async function insertMissingRows<Table extends SQLiteTable>(
   db: Queryable,
   table: Table,
   rows: Table['$inferInsert'][],
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(rows, MAX_ROWS_PER_INSERT)) {
-    await db.insert(table).values(chunk).onConflictDoNothing();
-  }
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns(table));
+  const tuples = rows.map((row: Record<string, unknown>) =>
+    columns.map(([key, column]) => {
+      const value = row[key] === undefined ? column.default : row[key];
+      return value === undefined || value === null ? null : column.mapToDriverValue(value);
+    }),
+  );
+  const fields = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join condition.
+  await db
+    .insert(table)
+    .select(sql`select ${fields} from json_each(${JSON.stringify(tuples)}) where true`)
+    .onConflictDoNothing();
 }

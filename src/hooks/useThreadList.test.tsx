@@ -19,7 +19,7 @@ async function setUp({ recentCount = 3, oldCount = 0, view = 'inbox' as MailView
   await harness.sync();
   const { result, rerender } = renderHookWithProviders(
     (retainedIds: string[]) => useThreadList(selectUnified(view), retainedIds),
-    { harness, initialProps: [] },
+    { harness, initialProps: [] as string[] },
   );
   await waitFor(() => expect(result.current.isLoading).toBe(false));
   const { rows } = result.current;

@@ -36,11 +36,15 @@ export function applyReportedCopy(
   return setMailboxes(withCopy, mailboxIds, flags).map((location) => ({ ...location, ...flags }));
 }
 
-/** Applies a change that the server has confirmed. New locations have no UID yet. */
+/**
+ * Applies a change that the server has confirmed. New locations have no UID yet. They take
+ * `lastKnownFlags` if a sync has already removed every location of the message.
+ */
 export function applyConfirmedChange(
   locations: Location[],
   change: MessageChange,
   layout: MailboxLayout,
+  lastKnownFlags?: Pick<Location, 'seen' | 'flagged'>,
 ): Location[] {
   if (change.kind === 'SET_SEEN') {
     return locations.map((location) => ({ ...location, seen: change.value }));
@@ -49,5 +53,6 @@ export function applyConfirmedChange(
     return locations.map((location) => ({ ...location, flagged: change.value }));
   }
   const state = applyChange(getServerState(locations, layout), change, layout);
-  return setMailboxes(locations, state.mailboxIds, state);
+  const flags = locations.length > 0 ? state : (lastKnownFlags ?? state);
+  return setMailboxes(locations, state.mailboxIds, flags);
 }

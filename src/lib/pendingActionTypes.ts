@@ -15,6 +15,8 @@ export interface MarkAllSeen {
   uidValidity: number | null;
   /** The UID set that was stored when the user acted. SET_SEEN covers those messages. */
   knownUids: string[];
+  /** The mail that was not stored arrived before this time. */
+  unloadedBefore: number;
   flaggedOnly: boolean;
 }
 

@@ -70,10 +70,11 @@ function planLabelMove(
   if ([sourceMailboxId, mailboxId].some((id) => isDiscardRole(layout.getRole(id)))) {
     return [{ kind: 'MOVE', sourceMailboxId, mailboxId }];
   }
-  return [
-    { kind: 'ADD_LABEL', mailboxId },
-    ...sourceIds.filter(isFiling).map((id) => ({ kind: 'REMOVE_LABEL' as const, mailboxId: id })),
-  ];
+  const removals = sourceIds
+    .filter(isFiling)
+    .map((id): MessageChange => ({ kind: 'REMOVE_LABEL', mailboxId: id }));
+  const isArchiving = layout.getRole(mailboxId) === 'ALL';
+  return isArchiving ? removals : [{ kind: 'ADD_LABEL', mailboxId }, ...removals];
 }
 
 function listSourceIds(

@@ -105,15 +105,13 @@ export async function applyMailboxChanges(
   }
 
   const syncedSince = changes.syncedSince === null ? 0 : Date.parse(changes.syncedSince);
-  // The old cursor identifies the mail that was added since, so it stays until the last page.
-  const keepsCursor = changes.hasMore && !isReset && mailbox.cursor !== null;
   await db.transaction(async (tx) => {
     if (account.protocol === 'IMAP' && !changes.hasMore) {
       const now = context.services.clock.now();
       await removeUnconfirmedLocations(tx, mailbox, Math.min(since, syncedSince), now);
     }
-    const cursor = keepsCursor ? mailbox.cursor : changes.cursor;
-    await setMailboxFields(tx, mailbox.id, { cursor, syncedSince });
+    await setMailboxFields(tx, mailbox.id, { cursor: changes.cursor, syncedSince });
   });
-  return changes.hasMore;
+  // Asking again after an empty page would get the same page.
+  return changes.hasMore && changes.messages.length > 0;
 }

@@ -1,5 +1,7 @@
 import { minutesToMilliseconds } from 'date-fns';
 
+import { REQUEST_TIMEOUT_MS } from '@/api/client';
+import { getAccount, setAccountFields } from '@/db/accounts';
 import { createTestHarness } from '@/testing/harness';
 
 import { FIRST_RETRY_DELAY_MS } from './actions/flush';
@@ -97,6 +99,20 @@ describe('fetching', () => {
     expect(harness.gateway.requests).toHaveLength(1);
   });
 
+  it('runs again when the app returns during a request that hangs', async () => {
+    const { harness, context, clock, server, hasNewMail } = await setUp();
+    server.failure = 'hang';
+    context.syncRequests.emit((await harness.getRow('Before launch')).accountId);
+    await clock.advance(0);
+    server.failure = null;
+
+    harness.isForeground.setValue(false);
+    harness.isForeground.setValue(true);
+    await clock.advance(REQUEST_TIMEOUT_MS);
+
+    expect(await hasNewMail()).toBe(true);
+  });
+
   it('ends when the engine stops', async () => {
     const { clock, stop, hasNewMail } = await setUp();
 
@@ -138,4 +154,16 @@ describe('pending actions', () => {
 
     expect(message.flagged).toBe(true);
   });
+});
+
+it('does not show a killed sync as running at an offline launch', async () => {
+  const { context, clock, isOnline, addAccount } = createTestHarness();
+  const { account } = await addAccount();
+  await setAccountFields(context.db, account.id, { syncState: 'SYNCING' });
+  isOnline.setValue(false);
+
+  startEngine(context);
+  await clock.advance(0);
+
+  expect((await getAccount(context.db, account.id)).syncState).toBe('IDLE');
 });

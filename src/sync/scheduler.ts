@@ -1,7 +1,7 @@
 import { minutesToMilliseconds } from 'date-fns';
 
 import { requiresSignIn } from '@/api/errors';
-import { listAccounts } from '@/db/accounts';
+import { listAccounts, resetInterruptedSyncs } from '@/db/accounts';
 import { getSettings } from '@/db/settings';
 import type { Unsubscribe } from '@/services/types';
 
@@ -37,17 +37,19 @@ function createTimers({ services }: MailContext) {
 export function startScheduler(context: MailContext): Unsubscribe {
   const { db, services } = context;
   const timers = createTimers(context);
-  const syncingAccountIds = new Set<string>();
+  const waitingAccountIds = new Set<string>();
   let lastFetchAt = services.clock.now();
 
-  async function fetchAccount(accountId: string): Promise<void> {
-    if (syncingAccountIds.has(accountId)) return;
-    syncingAccountIds.add(accountId);
-    try {
-      await syncAccount(context, accountId);
-    } finally {
-      syncingAccountIds.delete(accountId);
-    }
+  /** A request during a sync runs after it, because that sync may date from before a suspension. */
+  function fetchAccount(accountId: string): void {
+    if (waitingAccountIds.has(accountId)) return;
+    waitingAccountIds.add(accountId);
+    runInBackground(
+      context.runExclusive(`fetch:${accountId}`, () => {
+        waitingAccountIds.delete(accountId);
+        return syncAccount(context, accountId);
+      }),
+    );
   }
 
   async function scheduleFetch(): Promise<void> {
@@ -62,7 +64,7 @@ export function startScheduler(context: MailContext): Unsubscribe {
     await scheduleFetch();
     // Providers lock an account after repeated failed logins.
     const accounts = (await listAccounts(db)).filter((a) => !requiresSignIn(a.lastError?.code));
-    await Promise.all(accounts.map((account) => fetchAccount(account.id)));
+    for (const account of accounts) fetchAccount(account.id);
   }
 
   async function scheduleFlushes(): Promise<void> {
@@ -84,7 +86,7 @@ export function startScheduler(context: MailContext): Unsubscribe {
     services.isOnline.subscribe(resume),
     // Offline, lists also show the rows that were waiting for another account's older mail.
     services.isOnline.subscribe(() => context.changes.emit('mail')),
-    context.syncRequests.subscribe((accountId) => runInBackground(syncAccount(context, accountId))),
+    context.syncRequests.subscribe(fetchAccount),
     context.changes.subscribe((topic) => {
       if (topic === 'settings') runInBackground(scheduleFetch());
       if (topic === 'pendingActions') runInBackground(scheduleFlushes());
@@ -100,6 +102,7 @@ export function startScheduler(context: MailContext): Unsubscribe {
 
 /** Starts everything that runs while the app is open. The returned function stops it. */
 export function startEngine(context: MailContext): Unsubscribe {
+  runInBackground(resetInterruptedSyncs(context.db));
   runInBackground(purgeUnusedCredentials(context));
   const stopFunctions = [
     startScheduler(context),

@@ -10,7 +10,7 @@ import { findMessage } from '@/db/messages';
 import { groupBy } from '@/lib/collections';
 
 import type { MailContext } from './context';
-import { getSyncWindowStart, syncMailboxes } from './syncMailboxes';
+import { syncMailboxes } from './syncMailboxes';
 
 /** Syncs each mailbox of `locations` far enough back to find their UIDs or prove them gone. */
 export function syncUnresolvedLocations(
@@ -24,7 +24,7 @@ export function syncUnresolvedLocations(
     getSince: (mailbox) =>
       (locationsByMailbox.get(mailbox.id) ?? []).reduce(
         (since, location) => Math.min(since, location.receivedAt),
-        getSyncWindowStart(context, mailbox),
+        mailbox.syncedSince ?? Infinity,
       ),
   });
 }

@@ -1,8 +1,10 @@
+import type { Schemas } from '@/api/types';
 import { getAccount } from '@/db/accounts';
-import { listMailboxes } from '@/db/mailboxes';
+import { listMailboxes, setMailboxFields } from '@/db/mailboxes';
 import { getUnreadCounts } from '@/db/unreadCounts';
 import { daysAgo, minutesAgo } from '@/testing/builders';
 import { flushPromises, TEST_NOW } from '@/testing/FakeClock';
+import { handleSync } from '@/testing/fakeMailRoutes';
 import { createTestHarness } from '@/testing/harness';
 
 import { syncAccount } from './syncAccount';
@@ -255,6 +257,20 @@ describe('failures', () => {
     await harness.sync();
 
     expect((await getAccount(harness.context.db, account.id)).lastError?.code).toBe('auth_failed');
+  });
+
+  it('ends although UIDVALIDITY changes on every request', async () => {
+    const { harness, account, server } = await setUp();
+    const inbox = await harness.getMailbox(account.id, 'INBOX');
+    await setMailboxFields(harness.context.db, inbox.id, { uidValidity: 1, cursor: null });
+    harness.gateway.on('POST /mail/sync', ({ body }) => {
+      server.changeUidValidity('INBOX');
+      return handleSync(server, body as Schemas['SyncRequest']);
+    });
+
+    await harness.sync();
+
+    expect(harness.gateway.requests).toHaveLength(2);
   });
 
   it('sends no request while offline', async () => {

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 
 import { GatewayError } from '@/api/errors';
 import { requestSync } from '@/api/mail';
-import type { MailboxSyncRequest } from '@/api/types';
+import type { MailboxChanges, MailboxSyncRequest } from '@/api/types';
 import { findAccount, setAccountFields } from '@/db/accounts';
 import { listKnownUids } from '@/db/locations';
 import { listMailboxes } from '@/db/mailboxes';
@@ -44,10 +44,11 @@ interface SyncRun {
   storedCount: number;
   sinceByMailboxId: Map<string, number>;
   finishedMailboxIds: Set<string>;
+  resetMailboxIds: Set<string>;
   firstFailure?: GatewayError;
 }
 
-export function getSyncWindowStart(context: MailContext, mailbox: Mailbox): number {
+function getSyncWindowStart(context: MailContext, mailbox: Mailbox): number {
   const windowStart = subDays(context.services.clock.now(), SYNC_WINDOW_DAYS).getTime();
   return Math.min(windowStart, mailbox.syncedSince ?? windowStart);
 }
@@ -79,6 +80,14 @@ async function buildRequest(
     since: since > 0 ? new Date(since).toISOString() : null,
     limit: run.pageIndex === 0 ? FIRST_PAGE_SIZE : laterPageSize,
   };
+}
+
+/** A server that changes UIDVALIDITY on every request would keep the run going forever. */
+function isRepeatedReset(run: SyncRun, mailbox: Mailbox, changes: MailboxChanges): boolean {
+  if (mailbox.uidValidity === null || mailbox.uidValidity === changes.uidValidity) return false;
+  if (run.resetMailboxIds.has(mailbox.id)) return true;
+  run.resetMailboxIds.add(mailbox.id);
+  return false;
 }
 
 /** Sends one request and stores its response. Returns false if there was nothing to request. */
@@ -121,7 +130,9 @@ async function syncPage(context: MailContext, accountId: string, run: SyncRun): 
     const hasMore =
       mailboxChanges &&
       (await applyMailboxChanges(context, account, { mailbox, since, changes: mailboxChanges }));
-    if (!hasMore || run.plan.isSinglePage) run.finishedMailboxIds.add(mailbox.id);
+    const isLast =
+      !hasMore || run.plan.isSinglePage || isRepeatedReset(run, mailbox, mailboxChanges);
+    if (isLast) run.finishedMailboxIds.add(mailbox.id);
     run.storedCount += mailboxChanges?.messages.length ?? 0;
     remainingCount += mailboxChanges?.remainingCount ?? 0;
   }
@@ -151,6 +162,7 @@ export async function syncMailboxes(
     storedCount: 0,
     sinceByMailboxId: new Map(),
     finishedMailboxIds: new Set(),
+    resetMailboxIds: new Set(),
   };
   while (await context.runExclusive(accountId, () => syncPage(context, accountId, run))) {
     run.pageIndex += 1;

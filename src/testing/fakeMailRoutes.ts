@@ -44,12 +44,15 @@ function syncMailbox(server: FakeMailServer, request: MailboxSyncRequest): Mailb
   );
   const page = requested.slice(0, request.limit ?? DEFAULT_LIMIT);
   const nextRequested = requested[page.length];
+  const pendingAddedUids = requested
+    .slice(page.length)
+    .flatMap(({ uid }) => (!isReset && uid >= cursorUid ? uid : []));
   const syncedSince = nextRequested ? nextRequested.receivedAt + 1 : since;
 
   return {
     path,
     uidValidity,
-    cursor: `${uidValidity}:${nextUid}`,
+    cursor: `${uidValidity}:${Math.min(nextUid, ...pendingAddedUids)}`,
     isReset,
     messages: page.map(({ uid, message }) => server.describeMessage(uid, message)),
     flagChanges: [...messages]

@@ -5,7 +5,6 @@ import type { AccountMailboxes } from '@/db/mailboxes';
 export interface Dispatch {
   accountMailboxes: AccountMailboxes;
   messageIds: string[];
-  createdAt: number;
   /** True if an earlier attempt may have reached the server. */
   isRetry: boolean;
 }

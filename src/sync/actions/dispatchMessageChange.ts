@@ -7,6 +7,7 @@ import {
   type UnresolvedLocation,
 } from '@/db/locations';
 import { loadAccountMailboxes, type AccountMailboxes } from '@/db/mailboxes';
+import { listMessageStates } from '@/db/messages';
 import { groupBy, splitIntoChunks } from '@/lib/collections';
 import { addLocation, applyConfirmedChange } from '@/lib/locations';
 import type { MailboxLayout } from '@/lib/mailboxRoles';
@@ -177,8 +178,9 @@ export async function dispatchMessageChange(
     : [...sentIds, ...missing.map((m) => m.messageId)];
 
   return async (tx) => {
-    await updateLocations(tx, confirmedIds, (locations) =>
-      applyConfirmedChange(locations, change, layout),
+    const stateById = new Map((await listMessageStates(tx, confirmedIds)).map((m) => [m.id, m]));
+    await updateLocations(tx, [...stateById.keys()], (locations, messageId) =>
+      applyConfirmedChange(locations, change, layout, stateById.get(messageId)),
     );
     for (const [index, batch] of batches.entries()) {
       const result = results[index];

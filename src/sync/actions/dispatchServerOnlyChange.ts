@@ -1,5 +1,5 @@
 import { requestSearch } from '@/api/mail';
-import type { ServerAction } from '@/api/types';
+import type { MessageSummary, ServerAction } from '@/api/types';
 import { INBOX_PATH, setMailboxFields } from '@/db/mailboxes';
 import { listStableIds } from '@/db/messages';
 import type { Mailbox } from '@/db/schema/mailboxes';
@@ -10,10 +10,11 @@ import { getHighestUid } from '@/lib/uidSet';
 import type { MailContext } from '../context';
 import { withAuthorization } from '../credentials';
 import { removeMailbox } from '../mailboxList';
+import { recordUidValidity } from '../uidValidity';
 import type { Commit, Dispatch } from './dispatch';
 import { getActionMailbox, MAX_UIDS_PER_ACTION, sendServerActions } from './serverActions';
 
-const UNREAD_SEARCH_LIMIT = 200;
+const UNREAD_SEARCH_LIMIT = 100;
 
 async function createServerMailbox(
   context: MailContext,
@@ -31,47 +32,50 @@ async function createServerMailbox(
   };
 }
 
-/** Returns the highest UID that existed when the user acted, so that newer mail stays unread. */
-async function findMarkAllBound(
+/**
+ * Selects the mail that the phone had not loaded when the user acted, so that newer mail stays
+ * unread. Imported mail is old and yet has high UIDs, so the stored UIDs alone do not bound it.
+ */
+async function findUnloadedRange(
   context: MailContext,
   mailbox: Mailbox,
   change: MarkAllSeen,
-  createdAt: number,
-): Promise<{ uidValidity: number; maxUid: number; excludedUids: string[] } | null> {
-  const { uidValidity, knownUids } = change;
-  const maxUid = getHighestUid(knownUids);
-  if (maxUid !== undefined && uidValidity !== null && uidValidity === mailbox.uidValidity) {
-    return { uidValidity, maxUid, excludedUids: knownUids };
-  }
-  const found = await withAuthorization(context, mailbox.accountId, (headers) =>
+): Promise<{ uidValidity: number; maxUid: number; excludedUids: string[] }> {
+  const { uidValidity, messages } = await withAuthorization(context, mailbox.accountId, (headers) =>
     requestSearch(context.gateway, headers, {
       mailbox: mailbox.path,
       criteria: { unread: true },
       limit: UNREAD_SEARCH_LIMIT,
     }),
   );
-  const newest = found.messages.find((message) => Date.parse(message.receivedAt) <= createdAt);
-  if (!newest) return null;
-  return { uidValidity: found.uidValidity, maxUid: Number(newest.uid), excludedUids: [] };
+  const knownUids = uidValidity === change.uidValidity ? change.knownUids : [];
+  const isUnloaded = (message: MessageSummary) =>
+    Date.parse(message.receivedAt) < change.unloadedBefore;
+  const newerUids = messages.filter((message) => !isUnloaded(message)).map(({ uid }) => uid);
+  return {
+    uidValidity,
+    maxUid: Math.max(getHighestUid(knownUids) ?? 0, Number(messages.find(isUnloaded)?.uid ?? 0)),
+    excludedUids: [...knownUids, ...newerUids],
+  };
 }
 
 async function markAllSeen(
   context: MailContext,
-  { createdAt }: Dispatch,
   mailbox: Mailbox,
   change: MarkAllSeen,
 ): Promise<Commit> {
   const { flaggedOnly } = change;
-  const bound = await findMarkAllBound(context, mailbox, change, createdAt);
-  const actions: ServerAction[] = bound
-    ? [{ kind: 'mark_all_seen', mailbox: mailbox.path, flaggedOnly, ...bound }]
-    : [];
+  const range = await findUnloadedRange(context, mailbox, change);
+  const action = { kind: 'mark_all_seen', mailbox: mailbox.path, flaggedOnly, ...range } as const;
+  const actions = range.maxUid > 0 ? [action] : [];
   const [result] = await sendServerActions(context, mailbox.accountId, actions);
-  return (tx) =>
-    setMailboxFields(tx, mailbox.id, {
-      lastMarkedUids: bound?.uidValidity === mailbox.uidValidity ? result?.affectedUids : null,
-      ...(flaggedOnly ? {} : { unloadedUnreadCount: 0 }),
+  return async (tx) => {
+    await recordUidValidity(tx, mailbox.id, range.uidValidity);
+    await setMailboxFields(tx, mailbox.id, {
+      lastMarkedUids: result?.affectedUids ?? null,
+      unloadedUnreadCount: flaggedOnly ? mailbox.unloadedUnreadCount : 0,
     });
+  };
 }
 
 async function undoMarkAllSeen(context: MailContext, mailbox: Mailbox): Promise<Commit> {
@@ -118,7 +122,7 @@ export function dispatchServerOnlyChange(
     case 'CREATE_MAILBOX':
       return createServerMailbox(context, dispatch, mailbox);
     case 'MARK_ALL_SEEN':
-      return markAllSeen(context, dispatch, mailbox, change);
+      return markAllSeen(context, mailbox, change);
     case 'UNDO_MARK_ALL_SEEN':
       return undoMarkAllSeen(context, mailbox);
     case 'DELETE_FROM_POP_SERVER':

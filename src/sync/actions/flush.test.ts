@@ -260,6 +260,17 @@ describe('failures', () => {
     expect(server.listSubjects('Work')).toEqual(['Lunch']);
   });
 
+  it('keeps a message unread when a sync comes between a lost move and its retry', async () => {
+    const { harness, context, target, flushAfterEachBackoff } = await setUp();
+    harness.gateway.failNext(ACTIONS_ROUTE, 'lostResponse');
+    await archiveThreads(context, target);
+    await harness.sync();
+
+    await flushAfterEachBackoff(2);
+
+    expect((await harness.getRow('Lunch', 'archive')).unreadCount).toBe(1);
+  });
+
   it('acts on the right message after UIDVALIDITY changes with an action queued', async () => {
     const { context, server, target, flush } = await setUp();
     await archiveThreads(context, target);

@@ -64,9 +64,9 @@ async function dispatchAction(context: MailContext, actionId: number): Promise<v
   if (!claimed) return;
 
   const { action, messageIds } = claimed;
-  const { accountId, payload, createdAt, isDispatched: isRetry } = action;
+  const { accountId, payload, isDispatched: isRetry } = action;
   const accountMailboxes = await loadAccountMailboxes(db, accountId);
-  const dispatch = { accountMailboxes, messageIds, createdAt, isRetry };
+  const dispatch = { accountMailboxes, messageIds, isRetry };
   const commit = isMessageChange(payload)
     ? await dispatchMessageChange(context, dispatch, payload)
     : await dispatchServerOnlyChange(context, dispatch, payload);
@@ -133,8 +133,9 @@ export function flushPendingActions(context: MailContext, accountId: string): Pr
       try {
         await attemptWithCurrentUids(context, action);
       } catch (error) {
-        if (!(error instanceof GatewayError)) throw error;
-        await recordFailure(context, action.id, error);
+        if (error instanceof GatewayError) await recordFailure(context, action.id, error);
+        // Deleting the account in the middle of a request makes the remaining writes fail.
+        else if (await findAccount(context.db, accountId)) throw error;
       }
       emitQueueChange(context);
     }

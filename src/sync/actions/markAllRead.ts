@@ -59,12 +59,21 @@ async function markUnloadedMailRead(
 ): Promise<Undoable> {
   const { db, services } = context;
   const { id: mailboxId, accountId, uidValidity } = mailbox;
+  const createdAt = services.clock.now();
+  const unloadedBefore = mailbox.syncedSince || createdAt;
   const actionId = await db.transaction(async (tx) => {
     const knownUids = compressUids(await listKnownUids(tx, mailboxId));
     return insertPendingAction(tx, {
       accountId,
-      payload: { kind: 'MARK_ALL_SEEN', mailboxId, uidValidity, knownUids, flaggedOnly },
-      createdAt: services.clock.now(),
+      payload: {
+        kind: 'MARK_ALL_SEEN',
+        mailboxId,
+        uidValidity,
+        knownUids,
+        unloadedBefore,
+        flaggedOnly,
+      },
+      createdAt,
     });
   });
   emitQueueChange(context);
