@@ -235,6 +235,23 @@ CREATE TABLE `remote_image_senders` (
 	FOREIGN KEY (`account_id`) REFERENCES `accounts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `recent_searches` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`query` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `search_documents` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`message_id` text NOT NULL,
+	FOREIGN KEY (`message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `search_documents_messageId_unique` ON `search_documents` (`message_id`);--> statement-breakpoint
+CREATE TABLE `search_queue` (
+	`message_id` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`message_id`) REFERENCES `messages`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`fetch_interval_min` integer NOT NULL,
