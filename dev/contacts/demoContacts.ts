@@ -10,8 +10,8 @@ function createContact(emails: string[], hair: Hair, backgroundColor: string): D
   const portrait = createAvatar(lorelei, {
     seed: emails.join(),
     size: 288,
-    scale: 118,
-    translateY: 6,
+    scale: 104,
+    translateY: 7,
     backgroundColor: [backgroundColor],
     hair: [hair],
     eyes: ['variant02', 'variant06', 'variant10', 'variant21'],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import { getColorSeed, getInitials } from './initials';
@@ -61,6 +61,12 @@ describe('getInitials', () => {
       expect(getInitials({ name, email: 'no-reply@fernbank.test' })).toBe('F');
     },
   );
+
+  it('reads only the start of a very long name', () => {
+    const name = `Maya ${'L'.repeat(100_000)} Zed`;
+
+    expect(getInitials({ name, email: 'a@example.test' })).toBe('ML');
+  });
 
   it('returns one or two graphemes for any name', () => {
     fc.assert(

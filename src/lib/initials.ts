@@ -6,6 +6,8 @@ interface NamedAddress {
   email: string;
 }
 
+/** Bounds the work of the patterns below, since the sender chooses the name. */
+const MAX_NAME_LENGTH = 200;
 const BRACKETED_TEXT = /\([^)]*\)|\[[^\]]*\]|<[^>]*>|\{[^}]*\}|（[^）]*）|【[^】]*】/g;
 /** "Maya via Design List", "Maya from Harbor", "Maya | Harbor", "Maya - Harbor". */
 const AFFILIATION_SEPARATOR = /\s(?:via|from|at|on behalf of|[-–—|·•@/])\s/;
@@ -45,7 +47,7 @@ export function getColorSeed(address: NamedAddress): number {
 
 /** Returns the words that name the person or company, given name first. */
 export function getNameWords({ name, email }: NamedAddress): string[] {
-  const displayName = name?.trim() ?? '';
+  const displayName = name?.trim().slice(0, MAX_NAME_LENGTH) ?? '';
   if (AUTOMATED_LOCAL_PART.exec(displayName)?.[0] === displayName) return parseEmail(email);
   if (/^\S+@\S+\.\S+$/.test(displayName)) return parseEmail(displayName);
 

@@ -1,7 +1,6 @@
 """The logo routes with a real Celery worker, Redis and PostgreSQL."""
 
 import base64
-import socket
 from dataclasses import replace
 from datetime import timedelta
 
@@ -18,16 +17,16 @@ from braid.production import build_dependencies
 from braid.settings import Settings
 from braid.worker import PURGE_TASK, create_worker
 from dev.gateway.logos.companies import add_demo_roots, create_demo_network
-from tests.support.environment import read_setting
 from tests.support.logos import DOMAIN, open_png
+from tests.support.processes import run_redis
 
 
 @pytest.fixture
-def settings(database_url):
-    redis_url = read_setting("REDIS_URL")
-    # The secret keys the rate limit counters in Redis, so each run has its own.
-    settings = Settings(database_url=database_url, redis_url=redis_url, secret_key=database_url)
-    return add_demo_roots(settings)
+def settings(database_url, tmp_path):
+    with run_redis(tmp_path) as redis_server:
+        yield add_demo_roots(
+            Settings(database_url=database_url, redis_url=redis_server.url, secret_key="k" * 32)
+        )
 
 
 @pytest.fixture
@@ -50,13 +49,11 @@ def worker_app(settings, dependencies):
 
 
 @pytest.fixture
-def client_without_redis(settings, dependencies):
-    with socket.socket() as reserved_socket:
-        reserved_socket.bind(("127.0.0.1", 0))
-        redis_url = f"redis://127.0.0.1:{reserved_socket.getsockname()[1]}"
-        app = create_app(settings.model_copy(update={"redis_url": redis_url}), dependencies)
-        with TestClient(app) as client:
-            yield client
+def client_without_redis(settings, dependencies, closed_port):
+    redis_url = f"redis://127.0.0.1:{closed_port}"
+    app = create_app(settings.model_copy(update={"redis_url": redis_url}), dependencies)
+    with TestClient(app) as client:
+        yield client
 
 
 @pytest.fixture

@@ -140,7 +140,7 @@ describe('ThreadAvatar', () => {
   it('draws the two newest people, the newest last and so in front', async () => {
     await renderSettled(<ThreadAvatar people={[hana, jonas, maya]} />);
 
-    expect(listInitials()).toEqual(['JW', 'HS']);
+    expect(listInitials()).toEqual(['J', 'H']);
   });
 
   it('leaves the user out', async () => {

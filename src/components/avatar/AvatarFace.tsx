@@ -2,9 +2,10 @@ import { Image } from 'expo-image';
 import { ShieldAlert } from 'lucide-react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { useMailContext } from '@/hooks/useMailContext';
-import type { ResolvedAvatar } from '@/lib/resolveAvatar';
+import type { AvatarKind, ResolvedAvatar } from '@/lib/resolveAvatar';
 import { reportBrokenImage } from '@/sync/avatars/avatarStore';
 import { durations, fontFamilies, themes, useTheme, type Tint } from '@/theme';
 
@@ -18,25 +19,34 @@ interface AvatarFaceProps {
 }
 
 const LOGO_RADIUS_RATIO = 0.3;
+/** Below this size two letters are hard to read, and an overlapping picture would cut one. */
+const MIN_SIZE_FOR_TWO_INITIALS = 34;
 /** Logos are designed for white, and may be dark or transparent. */
 const LOGO_GROUND = themes.light.colors.background;
 
 /** A picture fades in once. Scrolling back to it shows it without a transition. */
 const shownUris = new Set<string>();
 
+/** People are round, and companies are rounded squares. */
+export function getCornerRadius(kind: AvatarKind, size: number): number {
+  return size * (kind === 'logo' ? LOGO_RADIUS_RATIO : 0.5);
+}
+
 /** Draws a resolved picture. Decorative: the control around it names the person. */
 export function AvatarFace({ avatar, initials, tint, size }: AvatarFaceProps): ReactElement {
   const { colors } = useTheme();
   const isForged = avatar.kind === 'forged';
-  const borderRadius = size * (avatar.kind === 'logo' ? LOGO_RADIUS_RATIO : 0.5);
+  const borderRadius = getCornerRadius(avatar.kind, size);
   const backgroundColor = isForged ? colors.track : tint.fill;
-  const fontSize = size * (size < 30 ? 0.42 : 0.37);
+  const isSmall = size < MIN_SIZE_FOR_TWO_INITIALS;
+  const [firstInitial] = splitGraphemes(initials);
+  const fontSize = size * (isSmall ? 0.48 : 0.37);
   const initialsText = (
     <Text
       allowFontScaling={false}
       style={[styles.initials, { color: tint.ink, fontSize, lineHeight: fontSize * 1.4 }]}
     >
-      {initials}
+      {isSmall ? firstInitial : initials}
     </Text>
   );
 

@@ -30,7 +30,9 @@ export function ContactPhotosCard(): ReactElement | null {
         <BookUser size={21} color={tints.orange.ink} />
       </View>
       <View style={styles.content}>
-        <Text weight="heavy">See who’s writing</Text>
+        <Text weight="heavy" style={styles.title}>
+          See who’s writing
+        </Text>
         <Text variant="footnote" color="textSecondary">
           Show photos from your contacts. They never leave your phone.
         </Text>
@@ -70,6 +72,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   content: { flex: 1, gap: 2 },
-  button: { alignSelf: 'flex-start', marginTop: spacing.sm },
-  dismiss: { margin: -spacing.sm },
+  title: { marginRight: spacing.xl },
+  button: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    marginTop: spacing.sm,
+    paddingHorizontal: 14,
+  },
+  dismiss: { position: 'absolute', top: 6, right: 6 },
 });

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAvatar } from '@/hooks/useAvatar';
 import { useSettings } from '@/hooks/useSettings';
 import type { AvatarPerson } from '@/lib/resolveAvatar';
-import { radius, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { Avatar, ROW_AVATAR_SIZE } from './Avatar';
+import { getCornerRadius } from './AvatarFace';
 
 interface ThreadAvatarProps {
   /** Newest first. The user is drawn only if nobody else took part. */
@@ -36,14 +38,30 @@ export function ThreadAvatar({
   return (
     <View testID="avatar-pair" style={{ width: size, height: size }}>
       <PersonAvatar person={previous} size={pairSize} />
-      <View style={[styles.front, { backgroundColor: ringColor ?? colors.background }]}>
-        <PersonAvatar person={newest} size={pairSize} />
-      </View>
+      <FrontAvatar person={newest} size={pairSize} ringColor={ringColor ?? colors.background} />
     </View>
   );
 }
 
-function PersonAvatar({ person, size }: { person: AvatarPerson; size: number }): ReactElement {
+interface PersonAvatarProps {
+  person: AvatarPerson;
+  size: number;
+}
+
+function FrontAvatar({
+  person,
+  size,
+  ringColor,
+}: PersonAvatarProps & { ringColor: string }): ReactElement {
+  const borderRadius = getCornerRadius(useAvatar(person).kind, size) + RING_WIDTH;
+  return (
+    <View style={[styles.front, { borderRadius, backgroundColor: ringColor }]}>
+      <PersonAvatar person={person} size={size} />
+    </View>
+  );
+}
+
+function PersonAvatar({ person, size }: PersonAvatarProps): ReactElement {
   return <Avatar address={person} dmarc={person.dmarc} isSpam={person.isSpam} size={size} />;
 }
 
@@ -53,6 +71,5 @@ const styles = StyleSheet.create({
     right: -RING_WIDTH,
     bottom: -RING_WIDTH,
     padding: RING_WIDTH,
-    borderRadius: radius.full,
   },
 });

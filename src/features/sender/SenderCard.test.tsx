@@ -85,6 +85,12 @@ it('offers no photo for a forged sender', async () => {
   expect(screen.queryByRole('button', { name: 'Choose photo' })).toBeNull();
 });
 
+it('lists no conversations for a forged sender', async () => {
+  await renderCard({ address: maya, dmarc: 'fail' });
+
+  expect(screen.queryByText('Recent conversations')).not.toBeOnTheScreen();
+});
+
 it('offers no photo while avatars are off', async () => {
   await updateSettings(harness.context, { showAvatars: false });
 

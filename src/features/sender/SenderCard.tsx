@@ -59,10 +59,15 @@ export function SenderCard({ onNavigate, ...sender }: SenderCardProps): ReactEle
           onPress={() => runInBackground(copyAddress())}
         />
       </View>
-      <RecentThreads
-        email={email}
-        onOpen={(threadId) => onNavigate({ pathname: '/thread/[threadId]', params: { threadId } })}
-      />
+      {/* The real sender's history would lend credit to a forged message. */}
+      {sender.dmarc !== 'fail' && (
+        <RecentThreads
+          email={email}
+          onOpen={(threadId) =>
+            onNavigate({ pathname: '/thread/[threadId]', params: { threadId } })
+          }
+        />
+      )}
     </>
   );
 }
@@ -70,9 +75,10 @@ export function SenderCard({ onNavigate, ...sender }: SenderCardProps): ReactEle
 const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     marginBottom: spacing.xs,
   },
-  action: { flex: 1, paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: 2, paddingBottom: spacing.xs },
   picture: { marginBottom: 10 },
   nameLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   line: { maxWidth: '100%' },
 });
