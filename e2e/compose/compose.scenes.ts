@@ -10,7 +10,7 @@ const scene = base.extend<{ list: MailList; composer: Composer }>({
   },
 });
 
-scene('reply and forward', async ({ page, composer, capture }) => {
+scene('reply and forward', async ({ page, app, composer, capture }) => {
   await composer.openFromThread('Launch plan for Thursday', 'Reply');
   await page.getByRole('switch', { name: 'Reply all' }).tap();
   await composer
@@ -24,8 +24,12 @@ scene('reply and forward', async ({ page, composer, capture }) => {
   await composer.getButton('Close').tap();
   await capture('compose-close');
   await composer.getButton('Discard draft').tap();
+  await expect(composer.getField('To')).toBeHidden();
 
-  await composer.getButton('Forward').tap();
+  const [[messageId] = []] = await app.queryDatabase(
+    "SELECT message_id FROM attachments WHERE filename = 'Launch deck.pdf'",
+  );
+  await app.navigate(`/compose?mode=forward&messageId=${messageId}`);
   await expect(page.getByTestId('attachment-chip')).toHaveCount(2);
   await capture('compose-forward');
 });

@@ -37,7 +37,10 @@ function AttachmentTile({
   const size = formatFileSize(attachment.sizeBytes);
 
   return (
-    <View testID="attachment-chip" style={[styles.tile, { backgroundColor: colors.surface }]}>
+    <View
+      testID="attachment-chip"
+      style={[styles.tile, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+    >
       <View accessible role="img" aria-label={`${filename}, ${size}`} style={styles.fill}>
         {path !== null && /^image\/(jpeg|png|gif|webp)$/.test(mimeType) ? (
           <Image source={{ uri: files.getUri(path) }} contentFit="cover" style={styles.fill} />
@@ -111,6 +114,7 @@ const styles = StyleSheet.create({
     width: TILE_SIZE,
     height: TILE_SIZE,
     overflow: 'hidden',
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: TILE_RADIUS,
     borderCurve: 'continuous',
   },

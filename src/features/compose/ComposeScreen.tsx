@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
-import { CloudOff, FileQuestionMark, Send, UserPlus } from 'lucide-react-native';
+import { CloudOff, FileQuestionMark, Send } from 'lucide-react-native';
 import { useId, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -29,16 +29,6 @@ function UnavailableState({ status }: { status: OpenDraftResult['status'] }): Re
         title="It’s in your Outbox"
         message="You can edit it from there until it’s sent."
         action={{ label: 'Open Outbox', onPress: () => router.replace('/outbox') }}
-      />
-    );
-  }
-  if (status === 'noAccount') {
-    return (
-      <EmptyState
-        icon={UserPlus}
-        title="No account yet"
-        message="Add the account that you want to write from."
-        action={{ label: 'Add account', onPress: () => router.replace('/add-account') }}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { Archive, ImagePlus, Send } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
@@ -9,10 +9,12 @@ import { useBottomBarInset } from '@/components/Screen';
 import { spacing, useTheme } from '@/theme';
 
 import type { SendOptions } from './useComposeForm';
+import { useIsNarrow } from './useIsNarrow';
 
 const BUTTON_SIZE = 52;
 /** The width, at the default text size, from which three buttons fit with their icons. */
 const MIN_WIDTH_FOR_ICONS = 380;
+const MIN_WIDTH_FOR_SEND_LABEL = 340;
 
 /** The toolbar's height above an open keyboard. */
 export const TOOLBAR_HEIGHT = BUTTON_SIZE + 2 * spacing.sm;
@@ -32,8 +34,13 @@ export function ComposeToolbar({
 }: ComposeToolbarProps): ReactElement {
   const { colors } = useTheme();
   const bottomInset = useBottomBarInset();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = canArchive && width / fontScale < MIN_WIDTH_FOR_ICONS;
+  const isCompact = useIsNarrow(MIN_WIDTH_FOR_ICONS) && canArchive;
+  const isSendLabelHidden = useIsNarrow(MIN_WIDTH_FOR_SEND_LABEL) && canArchive;
+  const sendProps = {
+    label: 'Send',
+    disabled: isBusy,
+    onPress: () => onSend({ shouldArchive: false }),
+  };
 
   return (
     <KeyboardStickyView
@@ -53,12 +60,11 @@ export function ComposeToolbar({
       ) : (
         <View style={styles.fill} />
       )}
-      <Button
-        label="Send"
-        icon={isCompact ? undefined : Send}
-        disabled={isBusy}
-        onPress={() => onSend({ shouldArchive: false })}
-      />
+      {isSendLabelHidden ? (
+        <IconButton {...sendProps} icon={Send} variant="primary" size={BUTTON_SIZE} />
+      ) : (
+        <Button {...sendProps} icon={isCompact ? undefined : Send} />
+      )}
     </KeyboardStickyView>
   );
 }

@@ -22,7 +22,7 @@ export function FieldRow({ label, error, children }: FieldRowProps): ReactElemen
   return (
     <View style={[styles.field, { borderColor: error ? colors.dangerText : colors.separator }]}>
       <View style={styles.row}>
-        <View aria-hidden style={[styles.label, { width: labelWidth }]}>
+        <View aria-hidden style={[styles.label, { minWidth: labelWidth }]}>
           <Text
             variant="subhead"
             weight="semibold"
@@ -52,6 +52,6 @@ export function FieldRow({ label, error, children }: FieldRowProps): ReactElemen
 const styles = StyleSheet.create({
   field: { borderBottomWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  label: { height: FIELD_HEIGHT, justifyContent: 'center' },
+  label: { height: FIELD_HEIGHT, justifyContent: 'center', paddingRight: spacing.sm },
   error: { marginBottom: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { ReplyAll } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { listRecipients } from '@/lib/compose/recipients';
 import {
   addRecipients,
@@ -14,6 +15,9 @@ import type { Recipients } from '@/lib/compose/types';
 import { useServices } from '@/services/ServicesProvider';
 
 import type { ComposeForm } from './useComposeForm';
+import { useIsNarrow } from './useIsNarrow';
+
+const MIN_WIDTH_FOR_LABEL = 340;
 
 interface ReplyAllSwitchProps {
   form: ComposeForm;
@@ -23,6 +27,7 @@ interface ReplyAllSwitchProps {
 /** Switching off removes only the people whom switching on added. */
 export function ReplyAllSwitch({ form, recipients }: ReplyAllSwitchProps): ReactElement | null {
   const { system } = useServices();
+  const isLabelHidden = useIsNarrow(MIN_WIDTH_FOR_LABEL);
   const isOn = useStore(form.store, (state) => state.values.mode === 'replyAll');
   const otherPeople = getReplyAllAdditions(recipients.reply, recipients.replyAll);
   const [addedPeople, setAddedPeople] = useState(otherPeople);
@@ -46,15 +51,13 @@ export function ReplyAllSwitch({ form, recipients }: ReplyAllSwitchProps): React
     }
   }
 
-  return (
-    <Button
-      role="switch"
-      aria-checked={isOn}
-      label="Reply all"
-      icon={ReplyAll}
-      size="small"
-      variant={isOn ? 'tinted' : 'secondary'}
-      onPress={toggleMode}
-    />
-  );
+  const switchProps = {
+    role: 'switch',
+    'aria-checked': isOn,
+    label: 'Reply all',
+    icon: ReplyAll,
+    variant: isOn ? 'tinted' : 'secondary',
+    onPress: toggleMode,
+  } as const;
+  return isLabelHidden ? <IconButton {...switchProps} /> : <Button {...switchProps} size="small" />;
 }

@@ -1,9 +1,9 @@
+import { GatewayError } from '@/api/errors';
 import { getAccount, listAccounts } from '@/db/accounts';
 import { listAllIdentities } from '@/db/aliases';
 import { listMessageAttachments } from '@/db/attachments';
 import type { Draft } from '@/db/schema/drafts';
 import type { Message } from '@/db/schema/messages';
-import { GatewayError } from '@/api/errors';
 import { getAttachmentName } from '@/lib/attachmentNames';
 import { selectIdentity, selectReplyIdentity } from '@/lib/compose/identities';
 import type { MailtoFields } from '@/lib/compose/mailto';
@@ -102,15 +102,15 @@ export async function loadReplyRecipients(
   return getReplyRecipients(addSender(message), await listAllIdentities(context.db));
 }
 
-/** Uses the first account if `accountId` names none. Returns null if there is no account. */
+/** Uses the first account if `accountId` names none. */
 export async function createNewDraft(
   context: MailContext,
   accountId: string | undefined,
   fields: Partial<MailtoFields>,
-): Promise<Draft | null> {
+): Promise<Draft> {
   const accounts = await listAccounts(context.db);
   const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
-  if (!account) return null;
+  if (!account) throw new Error('A new draft requires at least one account.');
   const identity = selectIdentity(await listAllIdentities(context.db), account.id);
   return { ...(await createEmptyDraft(context, identity)), ...fields };
 }

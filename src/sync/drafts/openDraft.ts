@@ -30,7 +30,7 @@ export interface OpenedDraft {
   losesFormatting: boolean;
 }
 
-export type OpenDraftResult = OpenedDraft | { status: 'missing' | 'inOutbox' | 'noAccount' };
+export type OpenDraftResult = OpenedDraft | { status: 'missing' | 'inOutbox' };
 
 async function describeDraft(
   context: MailContext,
@@ -58,8 +58,7 @@ export async function openDraft(
 
   if (request.kind === 'draft') return openStored(await findDraft(context.db, request.draftId));
   if (request.kind === 'new') {
-    const draft = await createNewDraft(context, request.accountId, request.fields);
-    return draft ? openCreated(draft) : { status: 'noAccount' };
+    return openCreated(await createNewDraft(context, request.accountId, request.fields));
   }
 
   const message = await findMessage(context.db, request.messageId);

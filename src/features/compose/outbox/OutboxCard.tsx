@@ -1,11 +1,4 @@
-import {
-  CircleAlert,
-  CircleQuestionMark,
-  Clock,
-  Pencil,
-  RotateCw,
-  Trash2,
-} from 'lucide-react-native';
+import { CircleAlert, CircleQuestionMark, Clock, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -52,17 +45,10 @@ export function OutboxCard({ draft }: { draft: DraftSummary }): ReactElement {
       {draft.state !== 'SENDING' && (
         <View style={styles.actions}>
           {canRetry && (
-            <Button
-              label="Retry"
-              icon={RotateCw}
-              size="small"
-              onPress={actions.retry}
-              style={styles.action}
-            />
+            <Button label="Retry" size="small" onPress={actions.retry} style={styles.action} />
           )}
           <Button
             label="Edit"
-            icon={Pencil}
             size="small"
             variant="secondary"
             onPress={actions.edit}
