@@ -60,6 +60,18 @@ test.describe('sender card', { tag: '@avatars' }, () => {
     await expect(card.getByTestId('avatar-forged')).toBeVisible();
   });
 
+  test('searches for all mail from the sender', async ({ page, app, user }) => {
+    await user.addMessage({ from: MAYA, subject: 'Climbing' });
+    await user.addMessage({ subject: 'From someone else' });
+    await app.syncAccounts();
+    const card = await openSenderCard(page, 'Launch plan', NAME);
+
+    await card.getByRole('button', { name: 'All mail' }).click();
+
+    await expect(getRow(page, 'Climbing')).toBeVisible();
+    await expect(getRow(page, 'From someone else')).toBeHidden();
+  });
+
   test('copies the address', async ({ page, app }) => {
     const card = await openSenderCard(page, 'Launch plan', NAME);
 
