@@ -43,6 +43,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="sender" options={SHEET_OPTIONS} />
           <Stack.Screen name="compose" options={{ presentation: 'fullScreenModal' }} />
           <Stack.Screen name="outbox" />
+          <Stack.Screen name="search" />
           <Stack.Screen name="settings/index" />
           <Stack.Screen name="settings/aliases/[accountId]" />
           <Stack.Screen name="settings/account/[accountId]" />

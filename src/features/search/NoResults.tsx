@@ -1,0 +1,53 @@
+import { SearchX } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { useBottomBarInset } from '@/components/Screen';
+import { SkeletonRows } from '@/components/Skeleton';
+import { spacing } from '@/theme';
+
+import type { ServerStatus } from './serverStatus';
+
+interface NoResultsProps {
+  serverCard: ReactElement | null;
+  /** "searching" shows placeholder rows. */
+  serverStatusKind: ServerStatus['kind'] | undefined;
+  /** Undefined if no filter is on. */
+  onClearFilters: (() => void) | undefined;
+}
+
+/** The server card comes first, so that the keyboard does not cover it. */
+export function NoResults({
+  serverCard,
+  serverStatusKind,
+  onClearFilters,
+}: NoResultsProps): ReactElement {
+  const paddingBottom = useBottomBarInset();
+  const message =
+    serverStatusKind === 'available'
+      ? 'Nothing on this phone matches. Older mail may still be on the server.'
+      : 'Check the spelling, or try fewer words.';
+
+  return (
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      {serverCard}
+      {serverStatusKind === 'searching' ? (
+        <SkeletonRows rowCount={5} />
+      ) : (
+        <EmptyState
+          icon={SearchX}
+          title="No results"
+          message={message}
+          action={onClearFilters && { label: 'Clear filters', onPress: onClearFilters }}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: spacing.md } });
