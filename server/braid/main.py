@@ -7,9 +7,10 @@ from fastapi import FastAPI
 from starlette.concurrency import run_in_threadpool
 from uvicorn.middleware.proxy_headers import ProxyHeadersMiddleware
 
+from braid.api.body_limits import BodyLimitMiddleware
 from braid.api.context import Context
 from braid.api.errors import add_error_handlers
-from braid.api.middleware import BodyLimitMiddleware, PrivacyMiddleware, silence_library_logs
+from braid.api.middleware import PrivacyMiddleware, silence_uvicorn_access_log
 from braid.api.outgoing import APPEND_PATH, SEND_PATH
 from braid.api.router import router
 from braid.api.upload import MAX_UPLOAD_BYTES
@@ -31,7 +32,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
         await context.rate_limiter.close()
         dependencies.engine.dispose()
 
-    silence_library_logs()
+    silence_uvicorn_access_log()
     app = FastAPI(
         lifespan=run_lifespan,
         # The API description is the committed openapi.json; the service does not publish it.

@@ -42,6 +42,13 @@ STATUS_BY_CODE = {
     ErrorCode.SERVICE_UNAVAILABLE: 503,
 }
 
+# What BodyLimitMiddleware raises.
+CODE_BY_BODY_LIMIT_STATUS = {
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.SIZE_LIMIT_EXCEEDED,
+    HTTPStatus.REQUEST_TIMEOUT: ErrorCode.TIMEOUT,
+    HTTPStatus.SERVICE_UNAVAILABLE: ErrorCode.SERVICE_UNAVAILABLE,
+}
+
 SIZE_ERROR_TYPES = {"too_long", "string_too_long"}
 MAX_REPORTED_VALIDATION_ERRORS = 5
 
@@ -73,8 +80,8 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(HTTPException)
     async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
         status = HTTPStatus(error.status_code)
-        if status is HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
-            body = ErrorResponse(code=ErrorCode.SIZE_LIMIT_EXCEEDED, message=error.detail)
+        if code := CODE_BY_BODY_LIMIT_STATUS.get(status):
+            body = ErrorResponse(code=code, message=error.detail)
         else:
             body = ErrorResponse(code=ErrorCode.INVALID_REQUEST, message=status.phrase)
         response = create_error_response(body, status)

@@ -1,54 +1,17 @@
-"""Rules that apply to every HTTP request."""
+"""Response headers and logging that keep user data private."""
 
 import logging
 import time
 import traceback
-from collections.abc import Mapping
 from dataclasses import dataclass
 
-from starlette.datastructures import Headers, MutableHeaders
-from starlette.exceptions import HTTPException
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from braid.api.errors import create_error_response
 from braid.errors import ErrorCode, ErrorResponse
 
 logger = logging.getLogger(__name__)
-
-
-@dataclass
-class BodyLimitMiddleware:
-    """Refuses a declared length before reading the body, and a chunked body once it is too long.
-
-    Starlette's equivalent responds in plain text, without an error code.
-    """
-
-    app: ASGIApp
-    default_max_bytes: int
-    max_bytes_by_path: Mapping[str, int]
-
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        if scope["type"] != "http":
-            await self.app(scope, receive, send)
-            return
-
-        max_bytes = self.max_bytes_by_path.get(scope["path"], self.default_max_bytes)
-        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
-        received_bytes = 0
-
-        def check_size(byte_count: int) -> None:
-            if byte_count > max_bytes:
-                raise HTTPException(413, f"The request body exceeds {max_bytes} bytes.")
-
-        async def receive_within_limit() -> Message:
-            nonlocal received_bytes
-            check_size(declared_bytes)
-            message = await receive()
-            received_bytes += len(message.get("body", b""))
-            check_size(received_bytes)
-            return message
-
-        await self.app(scope, receive_within_limit, send)
 
 
 @dataclass
@@ -97,8 +60,7 @@ def _reject_record(record: logging.LogRecord) -> bool:
     return False
 
 
-def silence_library_logs() -> None:
-    """Uvicorn's access log has query strings, and IMAPClient's debug log has mail."""
+def silence_uvicorn_access_log() -> None:
+    """That log has query strings."""
     # Uvicorn resets its loggers' levels when it starts, but keeps their filters.
     logging.getLogger("uvicorn.access").addFilter(_reject_record)
-    logging.getLogger("imapclient").setLevel(logging.WARNING)
