@@ -66,6 +66,12 @@ export class Conversation {
     });
   }
 
+  /** The browser hands a drag to the app only once the page has reacted to the scroll. */
+  async scrollToEnd(): Promise<void> {
+    await this.getButton(/^Next message/).scrollIntoViewIfNeeded();
+    await expect(this.page.locator('[style*="touch-action: pan-up"]')).toBeAttached();
+  }
+
   async chooseMenuAction(name: string): Promise<void> {
     await this.getButton('More actions').click();
     await this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();

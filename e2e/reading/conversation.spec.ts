@@ -58,7 +58,7 @@ test.describe('moving through a thread', { tag: '@reading' }, () => {
 
   test('leaves a long message with a swipe past its end', async ({ conversation }) => {
     await conversation.openThread(LONG, SECOND);
-    await conversation.getButton(/^Next message/).scrollIntoViewIfNeeded();
+    await conversation.scrollToEnd();
 
     await conversation.swipe('up');
 

@@ -79,6 +79,7 @@ export function Conversation({
       <ConversationActionBar message={message} actions={actions} />
       <Sheet
         isOpen={isNavigatorOpen}
+        initialScrollFraction={index / Math.max(1, messages.length - 1)}
         title={formatQuantity(messages.length, 'message')}
         onClose={() => setIsNavigatorOpen(false)}
       >

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   label: { minWidth: 54 },
   values: { flex: 1 },
-  value: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  value: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingVertical: spacing.xs },
 });

@@ -29,7 +29,7 @@ const ENTRY_TIMING = {
   reduceMotion: ReduceMotion.Never,
 };
 
-/** The directions in which the scroll view still has room, by the edges that it touches. */
+/** Leaves to the scroll view only the directions in which it has room, and the rest to the pan. */
 const TOUCH_ACTIONS = { none: 'pan-y', top: 'pan-down', end: 'pan-up', both: 'none' } as const;
 
 interface MessagePagerProps {
@@ -96,9 +96,9 @@ export function MessagePager({
             scrollEventThrottle={16}
             onLayout={({ nativeEvent }) => viewportHeight.set(nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => contentHeight.set(height)}
-            contentContainerStyle={styles.grow}
+            contentContainerStyle={[styles.grow, { touchAction: TOUCH_ACTIONS[edges] }]}
           >
-            <GestureDetector gesture={panGesture} touchAction={TOUCH_ACTIONS[edges]}>
+            <GestureDetector gesture={panGesture} touchAction="pan-y">
               <View collapsable={false} style={[styles.grow, { paddingBottom: bottomPadding }]}>
                 <View style={styles.content}>{children}</View>
                 {hasNext && (

@@ -42,7 +42,8 @@ export function parseDocumentLines(html: string): DocumentLines {
 
   function visitContent(node: ChildNode, content: string, isQuoted: boolean): void {
     if (content !== ' ' && !openLine) {
-      openLine = { text: '', isQuoted, firstNode: node };
+      const hasQuoteMark = content.trimStart().startsWith('&gt;');
+      openLine = { text: '', isQuoted: isQuoted || hasQuoteMark, firstNode: node };
       lines.push(openLine);
     }
     if (openLine) openLine.text += content;

@@ -23,6 +23,7 @@ it.each([
     'Outlook',
     '<div><p>Yes.</p><div><p><b>From:</b> Ann<br><b>Sent:</b> Monday</p></div><p>Lunch?</p></div>',
   ],
+  ['Hotmail', '<div>Yes.<br><br>&gt; From: Ann<br>&gt; <br>&gt; Lunch?<br></div>'],
   ['Yahoo', '<div>Yes.</div><div class="yahoo_quoted"><div>On Monday</div>Lunch?</div>'],
 ])('folds the history of %s', (_mailer, html) => {
   expect(getVisibleText(html)).toBe('Yes. …');

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +22,7 @@ export function AttachmentChip({ attachment }: { attachment: Attachment }): Reac
   const { colors, tints } = useTheme();
   const { DocumentView, isOnline } = useServices();
   const router = useRouter();
+  const navigation = useNavigation();
   const showToast = useToast();
   const shareFile = useShareFile();
   const { percent, start, cancel } = useAttachmentDownload(attachment);
@@ -33,7 +34,8 @@ export function AttachmentChip({ attachment }: { attachment: Attachment }): Reac
   const hasPreview = isViewableImage(mimeType) || (isPdf(mimeType) && DocumentView !== null);
 
   function presentFile(uri: string | null): void {
-    if (uri === null) return;
+    // A download that ends while the user writes a reply must not cover it.
+    if (uri === null || !navigation.isFocused()) return;
     if (hasPreview) router.push({ pathname: '/attachment', params: { attachmentId: id } });
     else shareFile(uri, mimeType);
   }

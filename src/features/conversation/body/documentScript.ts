@@ -75,6 +75,7 @@ export const DOCUMENT_SCRIPT = `(() => {
 
   if (frame.hasAttribute('data-adapts-colors')) adaptColors();
   fitContent();
+  reportInteraction();
   new ResizeObserver(() => requestAnimationFrame(fitContent)).observe(content);
   document.addEventListener('load', fitContent, true);
   document.addEventListener('toggle', fitContent, true);
