@@ -6,12 +6,15 @@ import { useMailContext } from '@/hooks/useMailContext';
 
 import { createPreview, type Preview } from './createPreview';
 import { DevMenu } from './DevMenu';
+import { suppressClicksAfterDrags } from './dragClicks';
 
 const MIN_FRAMED_WINDOW_WIDTH = 720;
 
 const hasDevMenu = window.parent === window && window.braidTestOptions?.hasDevMenu !== false;
 const needsFrame = hasDevMenu && window.innerWidth >= MIN_FRAMED_WINDOW_WIDTH;
 const pendingPreview = needsFrame ? null : createPreview();
+
+suppressClicksAfterDrags();
 
 /** Loads this page again in an iframe, so that the app measures a phone-sized window. */
 function PhoneFrame(): ReactNode {

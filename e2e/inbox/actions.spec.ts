@@ -23,6 +23,26 @@ test.describe('row actions', { tag: '@unified' }, () => {
     await expect.poll(() => user.listSubjects('Archive')).toEqual(['Budget']);
   });
 
+  test('the next row moves into the space of a removed row', async ({ list }) => {
+    const expectedBox = await list.getRow('Roadmap').boundingBox();
+
+    await list.runSwipeAction('Roadmap', 'Archive');
+
+    await expect.poll(() => list.getRow('Budget').boundingBox()).toEqual(expectedBox);
+  });
+
+  test('a drag with a mouse leaves the row open', async ({ list, page }) => {
+    await list.getRow('Budget').hover();
+    const y = ((await list.getRow('Budget').boundingBox())?.y ?? 0) + 40;
+
+    await page.mouse.down();
+    await page.mouse.move(40, y, { steps: 12 });
+    await page.mouse.up();
+
+    await list.getButton('Delete').click();
+    await list.expectRowOrder(['Roadmap']);
+  });
+
   test('a short swipe springs back', async ({ list, touch }) => {
     await touch.swipe(list.getRow('Budget'), { x: -40 });
 

@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 
+import { getDateMinutesAgo } from '../support/messages';
 import { scene as base } from '../support/scenes';
 import { MailList } from './MailList';
 
@@ -103,7 +104,10 @@ scene('unusual mail', async ({ app, page, list, createUser, capture }) => {
 
 scene('first sync', async ({ app, page, list, user, capture }) => {
   await user.addMessages(
-    Array.from({ length: 120 }, (_, index) => ({ subject: `Report ${index}` })),
+    Array.from({ length: 120 }, (_, index) => ({
+      subject: `Report ${120 - index}`,
+      date: getDateMinutesAgo(120 - index),
+    })),
   );
   const heldRoutes: Route[] = [];
   await page.route('**/mail/sync', (route) => void heldRoutes.push(route));

@@ -9,7 +9,10 @@ test.beforeEach(async ({ list, createUser }) => {
     { subject: 'Roadmap', date: getDateMinutesAgo(10) },
   ]);
   await work.withImap((client) => client.mailboxCreate(['Projects', 'Übersee']));
-  await work.addMessage({ subject: 'Estimate', to: 'Maya Lindqvist <maya@harbor.test>' }, 'Sent');
+  await work.addMessage(
+    { subject: 'Estimate', to: 'Maya Lindqvist <maya@harbor.test>', seen: true },
+    'Sent',
+  );
   await home.addMessage({ subject: 'Dinner', date: getDateMinutesAgo(20), seen: true });
   await list.addAccounts({ Work: work, Home: home });
 });
@@ -113,5 +116,21 @@ test.describe('the panes', { tag: '@unified' }, () => {
     await list.openFolder('Übersee');
 
     await expect(list.title).toHaveAccessibleName(/^Übersee, Work/);
+  });
+});
+
+test.describe('with Reduce Motion', { tag: '@unified' }, () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+  test('the list fades in place of following the finger', async ({ list, touch }) => {
+    await touch.swipeFromLeftEdge(120, { hold: true });
+
+    expect((await list.getRow('Roadmap').boundingBox())?.x).toBe(0);
+  });
+
+  test('a folder can be opened', async ({ list }) => {
+    await list.openFolder('Sent');
+
+    await expect(list.getRow('Estimate')).toBeInViewport({ ratio: 1 });
   });
 });
