@@ -18,6 +18,12 @@ describe('splitByMatches', () => {
   it.each([
     ['ignores case and accents', 'Inês Carvalho', ['INES'], ['Inês']],
     ['matches decomposed accents', 'Ine\u0302s', ['inês'], ['Inês']],
+    [
+      'matches letters without a decomposition',
+      'Søren Weiß',
+      ['soren', 'weiss'],
+      ['Søren', 'Weiß'],
+    ],
     ['matches the start of a word', 'Launch plan', ['pla'], ['pla']],
     ['skips the middle of a word', 'airplane', ['plan'], []],
     ['matches anywhere in text without spaces', '明日の会議について', ['会議'], ['会議']],

@@ -4,12 +4,27 @@ export interface TextSegment {
 }
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** These letters have no canonical decomposition, so removing combining marks leaves them. */
+const BASE_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  æ: 'ae',
+  ß: 'ss',
+  ς: 'σ',
+};
+const UNDECOMPOSED_LETTERS = /[øłđıæßς]/g;
 /** Digits and the Latin, Greek and Cyrillic letters: scripts that put spaces between words. */
 const WORD_CHARACTER = /[0-9a-z\u00df-\u00f6\u00f8-\u024f\u0370-\u04ff]/;
 
 /** Removes case and accents, so that "ines" equals "Inês". */
 export function foldText(text: string): string {
-  return text.toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '').replace(/ς/g, 'σ');
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(UNDECOMPOSED_LETTERS, (letter) => BASE_LETTERS[letter] ?? letter);
 }
 
 /** Splits `text` around each occurrence of one of `terms` that starts a word. */

@@ -20,13 +20,6 @@ export interface RankedContact {
   foldedWords: string;
 }
 
-// These letters have no canonical decomposition, so removing combining marks leaves them.
-const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', ß: 'ss' };
-
-function foldLetters(text: string): string {
-  return foldText(text).replace(/[øłđıæß]/g, (letter) => BASE_LETTERS[letter] ?? letter);
-}
-
 function splitWords(text: string): string[] {
   return text.split(/[\s,.'’"()-]+/).filter(Boolean);
 }
@@ -44,8 +37,8 @@ export function rankContacts(contacts: RankableContact[], now: number): RankedCo
     )
     .map(({ name, email }) => ({
       recipient: { name, email },
-      foldedEmail: foldLetters(email),
-      foldedWords: ` ${splitWords(foldLetters(name ?? '')).join(' ')}`,
+      foldedEmail: foldText(email),
+      foldedWords: ` ${splitWords(foldText(name ?? '')).join(' ')}`,
     }));
 }
 
@@ -55,7 +48,7 @@ export function suggestContacts(
   query: string,
   excluded: Address[],
 ): Address[] {
-  const foldedQuery = foldLetters(query.trim());
+  const foldedQuery = foldText(query.trim());
   const wordPrefixes = splitWords(foldedQuery).map((word) => ` ${word}`);
   if (wordPrefixes.length === 0) return [];
   const excludedEmails = new Set(excluded.map(({ email }) => email.toLowerCase()));
