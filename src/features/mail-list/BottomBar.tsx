@@ -37,5 +37,10 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  controls: { height: BOTTOM_BAR_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  controls: {
+    height: BOTTOM_BAR_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });

@@ -30,7 +30,8 @@ import { useRevertToasts } from './useRevertToasts';
 export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): ReactElement {
   const selection = useListSelection();
   const { selector, accounts, scopeAccounts, account, selectAccount, selectView } = selection;
-  const { title, scopeName, status, isMailboxMissing } = useListHeading(selection);
+  const heading = useListHeading(selection);
+  const { title, scopeName, isMailboxMissing } = heading;
   const mailList = useMailList(selector, `${title} (${scopeName})`);
   const { list, visibleRows, openThread, refresh, markAllRead } = mailList;
   const multiSelect = useMultiSelect(selector, visibleRows);
@@ -65,8 +66,7 @@ export function MailListScreen({ onShowFolders }: { onShowFolders(): void }): Re
         ) : (
           <TopBar
             view={selector.view}
-            title={title}
-            subtitle={status === null ? scopeName : `${scopeName} · ${status}`}
+            heading={heading}
             onSelectView={selectView}
             onShowFolders={onShowFolders}
             onRefresh={() => runInBackground(refresh())}

@@ -27,17 +27,18 @@ import type { ThreadListSelector } from '@/lib/mailTypes';
 import { useServices } from '@/services/ServicesProvider';
 import { maxFontScale, spacing, springs } from '@/theme';
 
+import type { ListHeading } from './useListHeading';
+
 interface TopBarProps {
   view: ThreadListSelector['view'];
-  title: string;
-  subtitle: string;
+  heading: ListHeading;
   onSelectView(view: TopBarView): void;
   onShowFolders(): void;
   onRefresh(): void;
 }
 
 const SWIPE_DISTANCE = 48;
-/** Below this width the large title does not fit beside the view control. */
+/** Below this width the large title and the whole subtitle do not fit beside the view control. */
 const COMPACT_WIDTH = 360;
 
 const SEGMENTS = TOP_BAR_VIEWS.map((view) => ({
@@ -55,14 +56,15 @@ function getAdjacentView(view: ThreadListSelector['view'], step: 1 | -1): TopBar
 
 export function TopBar({
   view,
-  title,
-  subtitle,
+  heading: { title, scopeName, status },
   onSelectView,
   onShowFolders,
   onRefresh,
 }: TopBarProps): ReactElement {
   const { system } = useServices();
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = isTopBarView(view) && width / fontScale < COMPACT_WIDTH;
+  const subtitle = status === null ? scopeName : `${scopeName} · ${status}`;
   const isMotionReduced = useReducedMotion();
   const titleOffset = useSharedValue(0);
 
@@ -138,7 +140,7 @@ export function TopBar({
                   maxFontSizeMultiplier={maxFontScale.control}
                   style={styles.subtitle}
                 >
-                  {subtitle}
+                  {isCompact ? (status ?? scopeName) : subtitle}
                 </Text>
               </Animated.View>
             </SpringPressable>
