@@ -10,10 +10,11 @@ import { avatarExtension } from '@/sync/avatars/avatarExtension';
 import { createMailContext } from '@/sync/context';
 import { outboxExtension } from '@/sync/outbox/outboxExtension';
 import { readingExtension } from '@/sync/reading/readingExtension';
+import { searchIndexExtension } from '@/sync/search/searchIndexExtension';
 import { ThemeProvider } from '@/theme';
 import { fontAssets } from '@/theme/fonts';
 
-const SYNC_EXTENSIONS = [outboxExtension, readingExtension, avatarExtension];
+const SYNC_EXTENSIONS = [outboxExtension, readingExtension, avatarExtension, searchIndexExtension];
 
 /** Renders nothing, so that the splash screen stays, until the first screen can be drawn whole. */
 function AppearanceProviders({ children }: { children: ReactNode }): ReactElement | null {
