@@ -68,6 +68,19 @@ def test_password_is_never_sent_when_starttls_fails(imap_server, connect_client,
     assert imap_server.find_commands("LOGIN") == []
 
 
+def test_password_is_not_sent_where_login_is_disabled(imap_server, connect_client):
+    imap_server.greeting = "* OK [CAPABILITY IMAP4rev1 STARTTLS LOGINDISABLED] Ready"
+    with expect_error_code("operation_unsupported"):
+        connect_client(imap_server).verify_login()
+    assert imap_server.commands == []
+
+
+def test_sasl_plain_replaces_a_disabled_login(imap_server, connect_client):
+    imap_server.greeting = "* OK [CAPABILITY IMAP4rev1 LOGINDISABLED AUTH=PLAIN] Ready"
+    connect_client(imap_server).verify_login()
+    assert imap_server.commands == ["AUTHENTICATE PLAIN"]
+
+
 def test_username_and_password_are_quoted(imap_server, connect_client):
     connect_client(imap_server, username="CORP\\ann lee", secret='a "b').verify_login()
     assert imap_server.commands == ['LOGIN "CORP\\\\ann lee" "a \\"b"']
@@ -78,6 +91,12 @@ def test_capabilities_are_requested_when_not_announced(imap_server, connect_clie
     imap_server.add_rule("LOGIN", "OK Logged in")
     imap_server.add_rule("CAPABILITY", "* CAPABILITY IMAP4rev1 X-GM-EXT-1")
     assert connect_client(imap_server).verify_login().has_labels
+
+
+def test_missing_capability_response_is_a_server_error(imap_server, connect_client):
+    imap_server.add_rule("LOGIN", "OK Logged in")
+    with expect_error_code("mail_server_error"):
+        connect_client(imap_server).verify_login()
 
 
 def test_xoauth2_error_challenge_gets_an_empty_response(imap_server, connect_client):

@@ -90,6 +90,22 @@ def test_message_behind_an_unreadable_one_is_fetched_separately(client, imap_ser
     assert get_subjects(client.sync_mailbox()) == ["message 2"]
 
 
+def test_message_that_failed_once_arrives_with_the_next_refresh(client, imap_server):
+    imap_server.set_capabilities("CONDSTORE")
+    imap_server.add_rule("EXAMINE", *INBOX_STATE, "* OK [HIGHESTMODSEQ 10] .")
+    imap_server.add_rule("UID FETCH", format_summary(2), "NO Internal error")
+    client.sync_mailbox()
+    imap_server.add_rule("UID FETCH", format_summary(1))
+    assert get_subjects(client.sync_mailbox()) == ["message 1"]
+
+
+def test_refresh_shows_a_changed_count(client, imap_server):
+    imap_server.add_rule("STATUS", "* STATUS INBOX (MESSAGES 5 UNSEEN 2)")
+    client.list_mailboxes()
+    imap_server.add_rule("STATUS", "* STATUS INBOX (MESSAGES 5 UNSEEN 1)")
+    assert client.list_mailboxes()["INBOX"].unread_count == 1
+
+
 def test_outage_yields_a_failure_and_no_blank_summaries(client, imap_server):
     items = 'FLAGS () INTERNALDATE "01-Jan-2027 10:00:00 +0000" RFC822.SIZE 9'
     imap_server.add_rule("UID SEARCH", "* SEARCH 1 2 3")
@@ -168,6 +184,13 @@ def test_move_keeps_the_source_when_copy_fails(client, imap_server):
     imap_server.add_rule("UID COPY", "NO [OVERQUOTA] Mailbox is full")
     assert client.apply_action("move", uids=["1"], destination="A").error
     assert imap_server.find_commands("UID STORE|UID EXPUNGE") == []
+
+
+def test_move_expunges_no_message_that_it_did_not_copy(client, imap_server):
+    imap_server.set_capabilities("UIDPLUS")
+    imap_server.add_rule("UID SEARCH", "* SEARCH 2")
+    client.apply_action("move", uids=["1:2"], destination="A")
+    assert imap_server.find_commands("UID COPY|UID EXPUNGE") == ['UID COPY 2 "A"', "UID EXPUNGE 2"]
 
 
 def test_refusal_for_a_vanished_uid_is_retried_with_the_rest(client, imap_server):

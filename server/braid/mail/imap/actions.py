@@ -22,6 +22,9 @@ from braid.models.actions import (
     TransferAction,
 )
 
+# The label that keeps archived mail reachable when a Gmail user hides All Mail from IMAP.
+FALLBACK_ARCHIVE_NAME = "Archived"
+
 
 def apply_actions(connection: ImapConnection, actions: Sequence[Action]) -> list[ActionResult]:
     results = []
@@ -104,12 +107,13 @@ def _set_label(connection: ImapConnection, action: SetLabelAction, uids: set[int
     if action.value or action.label != action.mailbox:
         label = format_label(action.label, role_paths)
         _store_value(connection, uids, f"X-GM-LABELS.SILENT ({label})", action.value)
-    elif all_path:
-        # Gmail ignores STORE for the selected mailbox's own label.
-        run_transfer_command(connection, "MOVE", uids, all_path)
-    else:
-        # Expunging would remove the label too, but deletes the message under some settings.
+        return
+    # Gmail ignores STORE for the selected mailbox's own label. Expunging would remove the label,
+    # but deletes the message under some settings.
+    destination = all_path or create_mailbox(connection, FALLBACK_ARCHIVE_NAME)
+    if destination == action.mailbox:
         raise GatewayError(ErrorCode.MAILBOX_NOT_FOUND, "The ALL mailbox is hidden from IMAP.")
+    run_transfer_command(connection, "MOVE", uids, destination)
 
 
 def _mark_all_seen(connection: ImapConnection, action: MarkAllSeenAction) -> ActionResult:

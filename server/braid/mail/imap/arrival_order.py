@@ -27,12 +27,13 @@ def search_candidates(
 
 
 def select_and_search_candidates(
-    connection: ImapConnection, path: str, since: datetime | None
+    connection: ImapConnection, path: str, since: datetime | None, first_added_uid: int | None
 ) -> tuple[MailboxState, list[int]]:
-    """For a first sync, whose search does not depend on the state of the mailbox."""
+    """Saves a round trip when the search is needed whatever the state of the mailbox."""
     if not _can_sort(connection):
-        return connection.select_mailbox(path), search_candidates(connection, since, None)
-    sort_command = _build_sort_command(_build_criteria(since, None))
+        state = connection.select_mailbox(path)
+        return state, search_candidates(connection, since, first_added_uid)
+    sort_command = _build_sort_command(_build_criteria(since, first_added_uid))
     state = connection.select_mailbox(path, read_commands=[sort_command])
     return state, _read_sorted_uids(connection)
 

@@ -1,8 +1,9 @@
-"""IMAPClient over a MailStream. The only module that uses protected members of the libraries."""
+"""IMAPClient over a MailStream. The only module that uses protected members of IMAPClient and
+imaplib; tests/mail/test_imap_client.py has a test for each use."""
 
 import imaplib
 import logging
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import Any
 
 from imapclient import IMAPClient
@@ -42,6 +43,8 @@ def decode_mailbox(name: bytes | int) -> str:
 
 
 class _StreamImap(imaplib.IMAP4):
+    """Overrides the transport methods that imaplib documents for subclasses."""
+
     def __init__(self, stream: MailStream) -> None:
         self._stream = stream
         super().__init__(stream.host)
@@ -62,7 +65,7 @@ class _StreamImap(imaplib.IMAP4):
         self._stream.close()
 
     def _get_capabilities(self) -> None:
-        """Saves a round trip when the greeting lists the capabilities."""
+        """imaplib sends CAPABILITY even when the greeting lists them, which costs a round trip."""
         _, lines = self.response("CAPABILITY")
         if lines == [None]:
             _, lines = self.capability()
@@ -77,27 +80,37 @@ class StreamImapClient(IMAPClient):  # type: ignore[misc]  # IMAPClient has no t
         self._stream = stream
         super().__init__(stream.host, ssl=False)
         # IMAPClient turns on a trace that formats every response.
-        self._imap.debug = 0
+        self._protocol.debug = 0
 
     def _create_IMAP4(self) -> imaplib.IMAP4:  # noqa: N802 (overrides IMAPClient)
-        return _StreamImap(self._stream)
+        """IMAPClient accepts no connected socket, and would resolve the host past the guard."""
+        self._protocol = _StreamImap(self._stream)
+        return self._protocol
 
-    def send_commands(self, commands: Sequence[str]) -> list[str]:
-        """Pipelines `commands`, which hold no literal. Returns the text of each NO or BAD."""
+    def send_commands(
+        self, commands: Sequence[str], while_waiting: Callable[[], None] | None = None
+    ) -> list[str]:
+        """Pipelines `commands`, which hold no literal. Returns the text of each NO or BAD.
+
+        `while_waiting` runs during the round trip, and must not use the connection.
+        """
         refusals: list[str] = []
         tags: list[bytes] = []
         pending_bytes = 0
         for command in commands:
-            tags.append(self._imap._command(*command.split(" ", 1)))
+            # Every public method waits for its response before it returns.
+            tags.append(self._protocol._command(*command.split(" ", 1)))
             pending_bytes += len(command)
             if pending_bytes > PIPELINE_WINDOW_BYTES:
                 refusals += self._read_refusals(tags)
                 tags, pending_bytes = [], 0
+        if while_waiting:
+            while_waiting()
         return refusals + self._read_refusals(tags)
 
     def pop_responses(self, name: str) -> list[ResponseRecord]:
         """Removes and returns the untagged responses, or the response codes, called `name`."""
-        _, records = self._imap.response(name)
+        _, records = self._protocol.response(name)
         return [record for record in records if record is not None]
 
     def pop_grouped_responses(self, name: str) -> list[list[ResponseRecord]]:
@@ -115,14 +128,15 @@ class StreamImapClient(IMAPClient):  # type: ignore[misc]  # IMAPClient has no t
         return lines[-1].decode("ascii", "replace") if lines else None
 
     def discard_responses(self) -> None:
-        self._imap.untagged_responses.clear()
+        self._protocol.untagged_responses.clear()
 
     def allow_mailbox_commands(self) -> None:
         """imaplib does not see a SELECT in `send_commands`, so the server checks the state."""
-        self._imap.state = "SELECTED"
+        self._protocol.state = "SELECTED"
         # Otherwise imaplib aborts the next command after a READ-ONLY response code.
-        self._imap.is_readonly = True
+        self._protocol.is_readonly = True
 
     def _read_refusals(self, tags: list[bytes]) -> list[str]:
-        responses = [self._imap._get_tagged_response(tag) for tag in tags]
+        # Only this method reads the response to a command that was sent earlier.
+        responses = [self._protocol._get_tagged_response(tag) for tag in tags]
         return [data[0].decode("ascii", "replace") for status, data in responses if status != "OK"]

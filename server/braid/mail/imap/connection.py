@@ -1,15 +1,17 @@
 """A logged-in IMAP connection and the commands that several operations share."""
 
-from collections.abc import Iterable, Mapping, Sequence
+import re
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Any
 
 from imapclient.exceptions import ProtocolError
-from imapclient.response_parser import parse_fetch_response
+from imapclient.response_parser import parse_fetch_response, parse_response
 
 from braid.errors import ErrorCode, GatewayError
 from braid.mail.errors import ConnectionFailedError
-from braid.mail.imap.client import StreamImapClient, quote_mailbox
+from braid.mail.imap.client import ResponseRecord, StreamImapClient, quote_mailbox
 from braid.mail.imap.errors import create_refusal_error, is_unexplained_refusal
 from braid.mail.imap.uid_set import format_uid_batches
 from braid.mail.stream import MailStream
@@ -19,6 +21,9 @@ from braid.providers import Provider
 
 # One message's FETCH items by name. The type of a value depends on the item.
 FetchItems = dict[bytes, Any]
+
+_RESPONSE_CACHE_SIZE = 1024
+_ECHOED_FIELD_LIST = re.compile(rb"\[HEADER\.FIELDS \([^)]*\)(?=\] \{\d+\}\Z)")
 
 
 @dataclass(frozen=True)
@@ -41,6 +46,8 @@ class ImapConnection:
         self.selected_path: str | None = None
         # Set by each mailbox listing.
         self.role_paths: dict[MailboxRole, str] | None = None
+        # Every refresh repeats the LIST and STATUS responses of the unchanged mailboxes.
+        self.parse_response = lru_cache(_RESPONSE_CACHE_SIZE)(_parse_records)
         self._capabilities = {name.decode("ascii", "replace") for name in client.capabilities()}
         self.has_labels = self.has_capability("X-GM-EXT-1")
 
@@ -68,9 +75,11 @@ class ImapConnection:
             raise create_refusal_error(refusals[0], self.stream.host)
         self.has_responded = True
 
-    def run_optional_commands(self, *commands: str) -> bool:
+    def run_optional_commands(
+        self, *commands: str, while_waiting: Callable[[], None] | None = None
+    ) -> bool:
         """Returns whether all succeeded. Raises only for throttling and a failed connection."""
-        refusals = self.client.send_commands(commands)
+        refusals = self.client.send_commands(commands, while_waiting)
         for refusal in refusals:
             error = create_refusal_error(refusal, self.stream.host)
             if error.code == ErrorCode.RATE_LIMITED or isinstance(error, ConnectionFailedError):
@@ -149,7 +158,11 @@ class ImapConnection:
         self.run_commands(f"UID FETCH {min(uids)}:{max(uids)} ({items}) (CHANGEDSINCE {modseq})")
         return self._read_fetch_responses(uids)
 
-    def fetch_readable_items(self, uids_by_items: Mapping[str, list[int]]) -> dict[int, FetchItems]:
+    def fetch_readable_items(
+        self,
+        uids_by_items: Mapping[str, list[int]],
+        while_waiting: Callable[[], None] | None = None,
+    ) -> dict[int, FetchItems]:
         """Omits each message that the server cannot read or describes with invalid syntax."""
         requests = [(uid, items) for items, uids in uids_by_items.items() for uid in uids]
         is_complete = self.run_optional_commands(
@@ -157,7 +170,8 @@ class ImapConnection:
                 f"UID FETCH {batch} ({items})"
                 for items, uids in uids_by_items.items()
                 for batch in format_uid_batches(uids)
-            )
+            ),
+            while_waiting=while_waiting,
         )
         requested_uids = {uid for uid, _ in requests}
         messages = self._read_valid_responses(requested_uids)
@@ -202,7 +216,21 @@ class ImapConnection:
         )
 
 
-def _parse_fetch_records(records: Any, uids: set[int]) -> dict[int, FetchItems]:
-    # `records` is Any because the parser's annotation omits the tuples that it accepts.
-    messages = parse_fetch_response(records, normalise_times=False, skip_missing_uid=True)
+def _parse_records(records: Any) -> Any:
+    # The parser's annotations allow neither literals as input nor indexing of its output.
+    return parse_response(list(records))
+
+
+def _parse_fetch_records(records: list[ResponseRecord], uids: set[int]) -> dict[int, FetchItems]:
+    # Any, because the parser's annotation omits the tuples that it accepts.
+    short_records: list[Any] = [_remove_field_list(record) for record in records]
+    messages = parse_fetch_response(short_records, normalise_times=False, skip_missing_uid=True)
     return {uid: items for uid, items in messages.items() if uid in uids}
+
+
+def _remove_field_list(record: ResponseRecord) -> ResponseRecord:
+    """The parser's time is per byte, and the names that a response repeats are a quarter of it."""
+    if isinstance(record, bytes):
+        return record
+    line, literal = record
+    return _ECHOED_FIELD_LIST.sub(b"[HEADER.FIELDS", line), literal

@@ -18,6 +18,15 @@ _RESPONSE_CODES = {
 _RESPONSE_CODE_PATTERN = re.compile(rf"\[({'|'.join(_RESPONSE_CODES)})\b")
 # Microsoft keeps such a session open but refuses every command.
 _DEAD_SESSION_PATTERN = re.compile("authenticated but not connected|AccessTokenExpired")
+# IMAPClient's parsers return whatever shape the server sent, without validation.
+_MALFORMED_RESPONSE_ERRORS = (
+    ValueError,
+    TypeError,
+    LookupError,
+    AttributeError,
+    OverflowError,
+    RecursionError,
+)
 
 
 def create_refusal_error(response_text: str, host: str) -> GatewayError:
@@ -43,8 +52,7 @@ def translate_imap_errors(host: str) -> Iterator[None]:
         raise ConnectionFailedError(code, "The server ended the session.", host=host) from error
     except IMAPClientError as error:
         raise create_refusal_error(str(error), host) from error
-    except (ValueError, TypeError, LookupError, OverflowError, RecursionError) as error:
-        # IMAPClient's parsers return whatever shape the server sent, without validation.
+    except _MALFORMED_RESPONSE_ERRORS as error:
         raise ConnectionFailedError(
             ErrorCode.MAIL_SERVER_ERROR, "The server's response is malformed.", host=host
         ) from error

@@ -4,6 +4,7 @@ import ssl
 
 from imapclient.exceptions import IMAPClientAbortError, LoginError
 
+from braid.errors import ErrorCode, GatewayError
 from braid.mail.errors import create_login_error, create_starttls_error
 from braid.mail.imap.client import StreamImapClient, quote_string
 from braid.mail.stream import MailStream
@@ -46,8 +47,19 @@ def _authenticate(client: StreamImapClient, account: MailAccount) -> None:
         # Gmail sends a second challenge with the error, and expects an empty response to it.
         responses = iter([build_xoauth2_payload(account)])
         client.sasl_login("XOAUTH2", lambda challenge: next(responses, b""))
-    elif f"{account.username}{account.secret}".isascii():
+        return
+    # The greeting's capabilities do not hold after STARTTLS.
+    has_login = account.incoming.security == "STARTTLS" or not client.has_capability(
+        "LOGINDISABLED"
+    )
+    if has_login and f"{account.username}{account.secret}".isascii():
         # imaplib quotes only the password.
         client.login(quote_string(account.username), account.secret)
-    else:
+    elif has_login or client.has_capability("AUTH=PLAIN"):
         client.plain_login(account.username, account.secret)
+    else:
+        raise GatewayError(
+            ErrorCode.OPERATION_UNSUPPORTED,
+            f"With security {account.incoming.security}, the server accepts no password.",
+            host=account.incoming.host,
+        )

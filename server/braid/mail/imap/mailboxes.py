@@ -3,8 +3,6 @@
 from dataclasses import dataclass
 from typing import Any
 
-from imapclient.response_parser import parse_response
-
 from braid.errors import GatewayError
 from braid.mail.imap.client import decode_mailbox, quote_mailbox
 from braid.mail.imap.connection import ImapConnection, MailboxState
@@ -114,9 +112,8 @@ def _run_list(connection: ImapConnection, *commands: str) -> list[ListedMailbox]
 
 
 def _pop_responses(connection: ImapConnection, name: str, field_count: int) -> list[Any]:
-    # The parser's annotations allow neither literals as input nor indexing of its output.
-    responses: list[Any] = connection.client.pop_grouped_responses(name)
-    return [parse_response(records)[:field_count] for records in responses]
+    responses = connection.client.pop_grouped_responses(name)
+    return [connection.parse_response(tuple(records))[:field_count] for records in responses]
 
 
 def _decode_path(encoded_path: bytes | int) -> str:

@@ -20,6 +20,8 @@ class MessagePage:
     synced_since: datetime | None
     # The lowest UID that was added after the cursor and did not fit the page.
     first_pending_uid: int | None
+    # The server did not return a message of the page. It may do so at the next sync.
+    has_skipped_messages: bool
 
 
 def fetch_message_page(
@@ -61,6 +63,7 @@ def fetch_message_page(
         + (len(backlog_uids) - len(backlog_page) if has_backlog else 0),
         synced_since=get_synced_since(request.since, map(get_arrival, next_added + next_backlog)),
         first_pending_uid=min(pending_uids, default=None),
+        has_skipped_messages=any(uid not in summaries for uid in added_page + backlog_page),
     )
 
 

@@ -11,7 +11,7 @@ from braid.mail.imap.connection import FetchItems, ImapConnection
 from braid.mail.imap.fetch_items import get_arrival_time, get_section, has_flag
 from braid.mail.imap.labels import get_label_paths
 from braid.mail.imap.mailboxes import get_role_paths
-from braid.mail.imap.part_details import fetch_part_details, read_snippet, restore_filenames
+from braid.mail.imap.part_details import add_part_details, fetch_part_details
 from braid.mime.headers import SUMMARY_HEADER_NAMES, parse_headers
 from braid.mime.selection import PartSelection, select_parts
 from braid.mime.summary import build_message_summary
@@ -40,24 +40,40 @@ def fetch_summaries(
 ) -> dict[int, MessageSummary]:
     """Fetches from the selected mailbox `path`. A UID that no longer exists is absent."""
     messages = _fetch_summary_items(connection, list(uids))
+    flags = {uid: read_flags(connection, path, uid, items) for uid, items in messages.items()}
     selections = {uid: _select_parts(items) for uid, items in messages.items()}
-    details = fetch_part_details(connection, selections)
-    summaries = {}
-    for uid, items in messages.items():
-        headers = parse_headers(get_section(items, "HEADER.FIELDS") or b"")
-        summaries[uid] = build_message_summary(
-            headers,
-            restore_filenames(selections[uid], details.get(uid, {})),
-            flags=read_flags(connection, path, uid, items),
-            stable_id=str(items[b"X-GM-MSGID"]) if connection.has_labels else None,
-            received_at=get_arrival_time(items),
-            size_bytes=items[b"RFC822.SIZE"],
-            snippet=read_snippet(selections[uid], details.get(uid, {})),
-            dmarc=get_trusted_dmarc_result(
-                headers.authentication_results, headers.sole_from_address, connection.provider
-            ),
-        )
+    summaries: dict[int, MessageSummary] = {}
+
+    def build_summaries() -> None:
+        for uid, items in messages.items():
+            summaries[uid] = _build_summary(connection, flags[uid], items, selections[uid])
+
+    details = fetch_part_details(connection, selections, while_waiting=build_summaries)
+    for uid, summary in summaries.items():
+        add_part_details(summary, selections[uid], details.get(uid, {}))
     return summaries
+
+
+def _build_summary(
+    connection: ImapConnection,
+    flags: MessageFlags,
+    items: FetchItems,
+    selection: PartSelection | None,
+) -> MessageSummary:
+    """Leaves the snippet empty."""
+    headers = parse_headers(get_section(items, "HEADER.FIELDS") or b"")
+    return build_message_summary(
+        headers,
+        selection,
+        flags=flags,
+        stable_id=str(items[b"X-GM-MSGID"]) if connection.has_labels else None,
+        received_at=get_arrival_time(items),
+        size_bytes=items[b"RFC822.SIZE"],
+        snippet="",
+        dmarc=get_trusted_dmarc_result(
+            headers.authentication_results, headers.sole_from_address, connection.provider
+        ),
+    )
 
 
 def _fetch_summary_items(connection: ImapConnection, uids: list[int]) -> dict[int, FetchItems]:

@@ -30,9 +30,12 @@ class ImapCursor(SyncCursor):
     state: MailboxState
     # Below `state.uid_next` while added messages wait for a later page.
     first_added_uid: int
+    has_skipped_messages: bool = False
 
     def covers_request(self, known_digest: str, since: datetime | None) -> bool:
-        has_pending_messages = self.first_added_uid < self.state.uid_next
+        has_pending_messages = (
+            self.has_skipped_messages or self.first_added_uid < self.state.uid_next
+        )
         return not has_pending_messages and super().covers_request(known_digest, since)
 
     def matches_state(self, state: MailboxState | None) -> bool:
@@ -79,9 +82,15 @@ def _sync_mailbox(
     is_covered = cursor.covers_request(known_digest, request.since)
     if is_covered and cursor.matches_state(status):
         return _build_changes(request.path, cursor)
-    state = connection.select_mailbox(request.path)
-    if is_covered and cursor.matches_state(state):
-        return _build_changes(request.path, cursor)
+    candidates = None
+    if is_covered:
+        state = connection.select_mailbox(request.path)
+        if cursor.matches_state(state):
+            return _build_changes(request.path, cursor)
+    else:
+        state, candidates = select_and_search_candidates(
+            connection, request.path, request.since, cursor.first_added_uid
+        )
     if state.uid_validity != cursor.state.uid_validity:
         changes = _sync_without_cursor(connection, request, set())
         return changes.model_copy(update={"is_reset": True})
@@ -90,10 +99,9 @@ def _sync_mailbox(
     if known_digest != cursor.known_digest or not cursor.matches_state(state):
         last_modseq = cursor.state.highest_modseq
         known = _fetch_known_changes(connection, request.path, known_uids, state, last_modseq)
-    unknown_uids = []
-    if state.message_count > len(known.existing_uids):
+    if candidates is None and state.message_count > len(known.existing_uids):
         candidates = search_candidates(connection, request.since, cursor.first_added_uid)
-        unknown_uids = [uid for uid in candidates if uid not in known_uids]
+    unknown_uids = [uid for uid in candidates or () if uid not in known_uids]
     page = fetch_message_page(connection, request, unknown_uids, cursor.first_added_uid)
     return _build_changes(request.path, _build_cursor(state, known, page), known, page)
 
@@ -101,7 +109,7 @@ def _sync_mailbox(
 def _sync_without_cursor(
     connection: ImapConnection, request: MailboxSyncRequest, known_uids: set[int]
 ) -> MailboxChanges:
-    state, candidates = select_and_search_candidates(connection, request.path, request.since)
+    state, candidates = select_and_search_candidates(connection, request.path, request.since, None)
     known = _fetch_known_changes(connection, request.path, known_uids, state, None)
     unknown_uids = [uid for uid in candidates if uid not in known_uids]
     page = fetch_message_page(connection, request, unknown_uids, None)
@@ -142,6 +150,7 @@ def _build_cursor(state: MailboxState, known: _KnownChanges, page: MessagePage) 
     return ImapCursor(
         state=state,
         first_added_uid=min(page.first_pending_uid or state.uid_next, state.uid_next),
+        has_skipped_messages=page.has_skipped_messages,
         known_digest=hash_uids(known_uids),
         synced_since=None if is_complete else page.synced_since,
     )

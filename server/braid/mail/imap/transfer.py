@@ -33,10 +33,11 @@ def transfer_messages(
         return ActionResult()
     if action.kind == "move" and connection.has_capability("MOVE"):
         return run_transfer_command(connection, "MOVE", uids, action.destination)
-    # Without UIDPLUS, an earlier attempt leaves its messages marked \Deleted.
-    uncopied_uids = connection.find_existing_uids(uids)
-    if action.is_retry and uncopied_uids:
-        uncopied_uids = _find_uncopied_uids(connection, action, uncopied_uids)
+    if action.is_retry:
+        uncopied_uids = _find_uncopied_uids(connection, action, uids)
+    else:
+        # A message that is marked \Deleted is not copied, so it must not be expunged either.
+        uids = uncopied_uids = connection.find_existing_uids(uids)
     result = run_transfer_command(connection, "COPY", uncopied_uids, action.destination)
     if action.kind == "move":
         expunge_messages(connection, uids)

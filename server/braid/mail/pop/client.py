@@ -1,4 +1,5 @@
-"""poplib over a MailStream. The only module that uses poplib's protected members."""
+"""poplib over a MailStream. The only module that uses poplib's protected members: poplib has no
+public way to take a connected socket, read a long line, authenticate with XOAUTH2 or pipeline."""
 
 import io
 import poplib
@@ -12,7 +13,6 @@ class StreamPopClient(poplib.POP3):
     """Replaces poplib's line transport, which refuses lines over 2,048 bytes."""
 
     # Inherited, but missing from the type stubs.
-    _putcmd: Callable[[str], None]
     _shortcmd: Callable[[str], bytes]
     _getlongresp: Callable[[], tuple[bytes, list[bytes], int]]
 
@@ -44,7 +44,7 @@ class StreamPopClient(poplib.POP3):
 
     def run_pipeline(self, commands: Sequence[str]) -> list[bytes | poplib.error_proto]:
         """Returns the content of each multi-line response, or its refusal."""
-        self._putcmd("\r\n".join(commands))
+        self._putline("\r\n".join(commands).encode())
         responses: list[bytes | poplib.error_proto] = []
         for _ in commands:
             try:
