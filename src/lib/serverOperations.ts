@@ -75,16 +75,15 @@ function planForLabels(
         mailboxId: change.mailboxId,
         value: true,
       });
-    case 'REMOVE_LABEL':
+    case 'REMOVE_LABEL': {
       // Gmail ignores the removal of the selected mailbox's own label, and a move reports the UID.
-      if (allMailId && anyLocation[0]?.mailboxId === change.mailboxId) {
-        return applyToEach(anyLocation, { kind: 'move', mailboxId: allMailId });
-      }
-      return applyToEach(anyLocation, {
-        kind: 'set_label',
-        mailboxId: change.mailboxId,
-        value: false,
-      });
+      const { mailboxId } = change;
+      const others = locations.filter((location) => location.mailboxId !== mailboxId);
+      const source = selectOne([...others, ...locations]);
+      return allMailId && source[0]?.mailboxId === mailboxId
+        ? applyToEach(source, { kind: 'move', mailboxId: allMailId })
+        : applyToEach(source, { kind: 'set_label', mailboxId, value: false });
+    }
     case 'MOVE':
       if (filterByMailbox(locations, change.mailboxId).length > 0) return [];
       return applyToEach(anyLocation, { kind: 'move', mailboxId: change.mailboxId });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { MessageSummary } from '@/api/types';
 import { contacts } from '@/db/schema/contacts';

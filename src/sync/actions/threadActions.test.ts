@@ -296,6 +296,18 @@ describe('with labels', () => {
     expect(server.listSubjects('INBOX')).toEqual(['Lunch', 'Answer']);
   });
 
+  it('archives into a label when All Mail is hidden', async () => {
+    const { harness, context, server, getTarget } = await setUp('gmail');
+    server.mailboxes.delete('All Mail');
+    await harness.sync();
+
+    await archiveThreads(context, getTarget());
+    await harness.sync();
+
+    expect(server.listSubjects('Archived')).toEqual(['Lunch', 'Answer']);
+    expect(server.listSubjects('INBOX')).toEqual([]);
+  });
+
   it('keeps a thread that is in the Inbox out of Archive', async () => {
     const { harness } = await setUp('gmail');
 

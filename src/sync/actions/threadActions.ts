@@ -1,12 +1,9 @@
-import type { Queryable } from '@/db/database';
-import { listSourceRoles } from '@/db/listSources';
 import { loadAccountMailboxes, type AccountMailboxes } from '@/db/mailboxes';
-import { listMessageStates, listMessageStatesInThreads } from '@/db/messages';
+import { listMessageStates } from '@/db/messages';
 import type { Account } from '@/db/schema/accounts';
-import { resolveThreadIds } from '@/db/threads';
 import { removeDuplicates } from '@/lib/collections';
-import { getArchiveRole, isDiscardRole, type MailboxLayout } from '@/lib/mailboxRoles';
-import type { MailboxRole, ThreadListSelector } from '@/lib/mailTypes';
+import { getArchiveRole, isDiscardRole } from '@/lib/mailboxRoles';
+import type { MailboxRole } from '@/lib/mailTypes';
 import {
   planAddLabel,
   planForAll,
@@ -18,17 +15,15 @@ import {
 
 import type { MailContext } from '../context';
 import { findMailboxByName, findOrCreateMailbox } from './createMailbox';
-import { performAction, type CreatePlanner, type Undoable } from './performAction';
+import { performAction, type Undoable } from './performAction';
+import {
+  actOnThreads,
+  findViewedMailboxId,
+  loadTargetMessages,
+  type ThreadTarget,
+} from './threadTarget';
 
-export type { Undoable };
-
-export interface ThreadTarget {
-  threadIds: string[];
-  /** The list in which the user acted. A move takes the messages out of its mailbox. */
-  source?: ThreadListSelector | { mailboxId: string };
-  /** Limits the action to these messages of the threads. */
-  messageIds?: string[];
-}
+export type { ThreadTarget, Undoable };
 
 export class MissingMailboxError extends Error {
   readonly accountId: string;
@@ -42,34 +37,15 @@ export class MissingMailboxError extends Error {
   }
 }
 
-const DISCARD_MAILBOX_NAMES = { TRASH: 'Trash', SPAM: 'Spam' };
+/** Gmail lets its users hide All Mail from IMAP. The gateway then uses this label too. */
+const FALLBACK_ARCHIVE_LABEL = 'Archived';
 
-/** Returns undefined if the list is not one mailbox of this account, as in Starred or Search. */
-function findViewedMailboxId({ source }: ThreadTarget, layout: MailboxLayout): string | undefined {
-  if (!source) return undefined;
-  if ('mailboxId' in source) return layout.getRole(source.mailboxId) && source.mailboxId;
-  if (source.view === 'starred') return undefined;
-  const [role] = listSourceRoles(source.view, layout.hasLabels);
-  return role && layout.findId(role);
-}
+const DISCARD_MAILBOX_NAMES = { TRASH: 'Trash', SPAM: 'Spam' };
 
 function getMailboxId({ account, layout }: AccountMailboxes, role: MailboxRole): string {
   const mailboxId = layout.findId(role);
   if (!mailboxId) throw new MissingMailboxError(account.id, role);
   return mailboxId;
-}
-
-async function loadTargetMessages(db: Queryable, { threadIds, messageIds }: ThreadTarget) {
-  const messages = await listMessageStatesInThreads(db, await resolveThreadIds(db, threadIds));
-  return messageIds ? messages.filter((message) => messageIds.includes(message.id)) : messages;
-}
-
-function actOnThreads(
-  context: MailContext,
-  target: ThreadTarget,
-  createPlanner: CreatePlanner,
-): Promise<Undoable> {
-  return performAction(context, (tx) => loadTargetMessages(tx, target), createPlanner);
 }
 
 export function setThreadsSeen(
@@ -121,17 +97,16 @@ export async function listAccountsWithoutArchive(
 
 /** Archives from the Inbox, or from the viewed folder, Trash or Spam. */
 export function archiveThreads(context: MailContext, target: ThreadTarget): Promise<Undoable> {
-  return actOnThreads(context, target, (accountMailboxes) => {
-    const { layout } = accountMailboxes;
-    const inboxId = getMailboxId(accountMailboxes, 'INBOX');
-    // Gmail lets its users hide All Mail from IMAP.
-    if (layout.hasLabels && !layout.findId('ALL')) return planRemoveLabel(inboxId);
-
+  return actOnThreads(context, target, async (accountMailboxes, tx) => {
+    const { account, layout } = accountMailboxes;
+    const archiveId =
+      layout.hasLabels && !layout.findId('ALL')
+        ? (await findOrCreateMailbox(context, tx, account.id, FALLBACK_ARCHIVE_LABEL)).id
+        : getMailboxId(accountMailboxes, getArchiveRole(layout.hasLabels));
     const viewedId = findViewedMailboxId(target, layout);
     const viewedRole = viewedId === undefined ? undefined : layout.getRole(viewedId);
     const leavesViewed = isDiscardRole(viewedRole) || viewedRole === 'FOLDER';
-    const archiveId = getMailboxId(accountMailboxes, getArchiveRole(layout.hasLabels));
-    return planMove(archiveId, leavesViewed ? viewedId : inboxId);
+    return planMove(archiveId, leavesViewed ? viewedId : getMailboxId(accountMailboxes, 'INBOX'));
   });
 }
 
