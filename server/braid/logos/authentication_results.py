@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from fnmatch import fnmatchcase
 
-from braid.logos.domains import normalize_domain
+from braid.logos.domains import get_organizational_domain, normalize_domain
 from braid.models.message import DmarcResult
 from braid.providers import Provider
 
@@ -19,7 +19,8 @@ def get_trusted_dmarc_result(
     """Return the topmost DMARC result that carries the authserv-id of `provider`.
 
     `header_values` are in message order. Headers that the sender supplied survive delivery,
-    below those of the provider. A pass counts only for the domain of `from_address`.
+    below those of the provider. A pass counts only if it names the domain of `from_address` or its
+    organizational domain.
     """
     if provider is None:
         return "none"
@@ -80,7 +81,9 @@ def _read_dmarc_clause(match: re.Match[str], from_address: str) -> DmarcResult:
     from_domain = normalize_domain(from_address.rpartition("@")[2])
     if result != "pass" or header_from is None or from_domain is None:
         return "none"
-    return "pass" if normalize_domain(header_from[1]) == from_domain else "none"
+    # For a subdomain that has no DMARC record, Gmail reports the domain whose policy it applied.
+    policy_domains = {from_domain, get_organizational_domain(from_domain) or from_domain}
+    return "pass" if normalize_domain(header_from[1]) in policy_domains else "none"
 
 
 def _get_least_trusting_result(results: set[DmarcResult]) -> DmarcResult:

@@ -70,9 +70,18 @@ def test_trusts_nothing_from_a_provider_without_a_known_dmarc_header(host):
     assert get_result([f"gmx.net; {PASS}", f"mx.google.com; {PASS}"], host) == "none"
 
 
-@pytest.mark.parametrize("sender", ["hello@other.test", "hello@sub.fernbank.test", ""])
+@pytest.mark.parametrize("sender", ["hello@other.test", "hello@fernbank.test.other.test", ""])
 def test_ignores_a_pass_for_another_domain(sender):
     assert get_result([f"mx.google.com; {PASS}"], sender=sender) == "none"
+
+
+def test_accepts_a_pass_that_names_the_organizational_domain():
+    assert get_result([f"mx.google.com; {PASS}"], sender="hello@news.fernbank.test") == "pass"
+
+
+@pytest.mark.parametrize("header_from", ["news.fernbank.test", "test"])
+def test_ignores_a_pass_for_a_subdomain_or_a_public_suffix(header_from):
+    assert get_result([f"mx.google.com; dmarc=pass header.from={header_from}"]) == "none"
 
 
 def test_matches_an_international_domain_in_either_form():
