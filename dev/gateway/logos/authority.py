@@ -35,6 +35,7 @@ class MarkAuthority:
         *,
         key_usage: x509.ObjectIdentifier = BIMI_KEY_USAGE_OID,
         not_valid_after: datetime = NOT_VALID_AFTER,
+        critical_extension: x509.ExtensionType | None = None,
     ) -> bytes:
         """Return the PEM chain that the domain would publish."""
         builder = (
@@ -45,6 +46,8 @@ class MarkAuthority:
         )
         if svg is not None:
             builder = builder.add_extension(_build_logotype_extension(svg), critical=False)
+        if critical_extension is not None:
+            builder = builder.add_extension(critical_extension, critical=True)
         return encode_pem(builder.sign(self.key, hashes.SHA256()), *self.chain)
 
 

@@ -1,4 +1,8 @@
-"""Validation of mark certificates (VMC and CMC)."""
+"""Validation of mark certificates (VMC and CMC).
+
+A certificate with an unknown critical extension is refused. That includes the pilot identifier
+(1.3.6.1.4.1.53087.4.1) of the first CMCs, which authorities may not issue after 2025-03-15.
+"""
 
 from collections.abc import Collection, Sequence
 from datetime import datetime

@@ -12,6 +12,7 @@ from tests.support.logos import DOMAIN, NOW, build_svg, open_png
 
 BIMI_NAME = f"default._bimi.{DOMAIN}"
 DMARC_NAME = f"_dmarc.{DOMAIN}"
+PILOT_IDENTIFIER_OID = x509.ObjectIdentifier("1.3.6.1.4.1.53087.4.1")
 
 
 def assert_rejected(verifier, reason, domain=DOMAIN):
@@ -135,6 +136,16 @@ def test_rejects_a_tls_certificate(verifier, network, authority):
     network.publish_mark(DOMAIN, chain)
 
     assert_rejected(verifier, "excludes BIMI")
+
+
+def test_rejects_a_certificate_restricted_to_a_pilot(verifier, network, authority):
+    pilot_identifier = x509.UnrecognizedExtension(PILOT_IDENTIFIER_OID, b"\x0c\x05Pilot")
+    network.publish_mark(
+        DOMAIN,
+        authority.issue_mark_certificate(DOMAIN, build_svg(), critical_extension=pilot_identifier),
+    )
+
+    assert_rejected(verifier, "critical extension")
 
 
 def test_rejects_an_expired_certificate(verifier, network, authority):
