@@ -4,11 +4,14 @@ import base64
 import binascii
 import hashlib
 import re
-from collections.abc import Sequence
+import secrets
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from email.message import MIMEPart
 from email.policy import SMTPUTF8
 from email.utils import format_datetime
+
+import pybase64
 
 from braid.errors import ErrorCode, GatewayError
 from braid.mime.build_headers import (
@@ -93,14 +96,25 @@ def build_message(
     content.set_content(message.body_text, cte="quoted-printable")
     if message.body_html is not None:
         add_html_alternative(content, message.body_html)
-    for attachment, data in zip(message.attachments, attachment_contents, strict=True):
-        add_attachment(content, attachment, data)
+    attachment_parts = list(map(build_attachment_part, message.attachments, attachment_contents))
 
     header_lines = [
         MESSAGE_POLICY.fold_binary(name, value)
         for name, value in build_headers(message, include_bcc=include_bcc).items()
     ]
-    return b"".join([*header_lines, content.as_bytes()])
+    if not attachment_parts:
+        return b"".join([*header_lines, content.as_bytes()])
+    return b"".join([*header_lines, *frame_mixed_parts([content.as_bytes(), *attachment_parts])])
+
+
+def frame_mixed_parts(parts: Sequence[bytes]) -> Iterator[bytes]:
+    """The email package writes and scans a body line by line, which takes a second for 25 MB."""
+    boundary = f"=_{secrets.token_hex(16)}".encode()
+    yield b'Content-Type: multipart/mixed;\r\n boundary="%b"\r\n' % boundary
+    for part in parts:
+        yield b"\r\n--%b\r\n" % boundary
+        yield part
+    yield b"\r\n--%b--\r\n" % boundary
 
 
 def validate_attachments(
@@ -167,11 +181,13 @@ def extract_inline_images(body_html: str) -> tuple[str, dict[str, InlineImage]]:
     return DATA_IMAGE_PATTERN.sub(replace_url, body_html), images
 
 
-def add_attachment(content: MIMEPart, attachment: OutgoingAttachment, data: bytes) -> None:
+def build_attachment_part(attachment: OutgoingAttachment, data: bytes) -> bytes:
     mime_type = attachment.mime_type.strip().lower()
     if not MIME_TYPE_PATTERN.fullmatch(mime_type):
         mime_type = "application/octet-stream"
     maintype, subtype = mime_type.split("/")
     # The email package would decode "=?" in a parameter as an encoded word.
     filename = replace_control_characters(attachment.filename).replace("=?", "=_").strip()
-    content.add_attachment(data, maintype, subtype, filename=filename or "attachment")
+    empty_part = MIMEPart(PART_POLICY)
+    empty_part.set_content(b"", maintype, subtype, filename=filename or "attachment")
+    return empty_part.as_bytes() + pybase64.encodebytes(data).replace(b"\n", b"\r\n")
