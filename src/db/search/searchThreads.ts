@@ -81,7 +81,9 @@ async function loadExcerpt(db: Queryable, message: Message, terms: SearchTerm[])
 
 function putSenderFirst(item: ThreadListItem, message: Message): Participant[] {
   if (item.showsRecipients) return item.participants;
-  const isSender = (participant: Participant) => participant.email === message.senderEmail;
+  // Authors behind one mailing list address differ by name.
+  const isSender = ({ email, name, isSelf }: Participant) =>
+    email === message.senderEmail && (isSelf || name === message.senderName);
   const senders = item.participants.filter(isSender);
   return [...senders, ...item.participants.filter((participant) => !isSender(participant))];
 }

@@ -10,6 +10,7 @@ import { spacing } from '@/theme';
 import type { ServerStatus } from './serverStatus';
 
 interface NoResultsProps {
+  banners: ReactElement;
   serverCard: ReactElement | null;
   /** "searching" shows placeholder rows. */
   serverStatusKind: ServerStatus['kind'] | undefined;
@@ -19,6 +20,7 @@ interface NoResultsProps {
 
 /** The server card comes first, so that the keyboard does not cover it. */
 export function NoResults({
+  banners,
   serverCard,
   serverStatusKind,
   onClearFilters,
@@ -35,6 +37,7 @@ export function NoResults({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
+      {banners}
       {serverCard}
       {serverStatusKind === 'searching' ? (
         <SkeletonRows rowCount={5} />

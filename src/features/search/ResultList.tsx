@@ -15,6 +15,7 @@ interface ResultListProps {
   /** The list scrolls to the top when this changes. */
   query: SearchQuery;
   title: string;
+  banners: ReactElement;
   /** False when the server card has nothing more to offer, and can stay below the last row. */
   canCardFloat: boolean;
   renderServerCard(isFloating: boolean): ReactElement | null;
@@ -29,6 +30,7 @@ export function ResultList({
   data: { results, highlightTerms, hasMore },
   query,
   title,
+  banners,
   canCardFloat,
   renderServerCard,
   onEndReached,
@@ -55,9 +57,12 @@ export function ResultList({
         renderItem={renderResult}
         keyExtractor={(result) => result.item.id}
         ListHeaderComponent={
-          <SectionLabel style={styles.title}>
-            {`${title} · ${results.length}${hasMore ? '+' : ''}`}
-          </SectionLabel>
+          <>
+            {banners}
+            <SectionLabel style={styles.title}>
+              {`${title} · ${results.length}${hasMore ? '+' : ''}`}
+            </SectionLabel>
+          </>
         }
         ListFooterComponent={
           <View style={styles.footer}>

@@ -71,6 +71,8 @@ export function SearchResultsView({
   const status =
     mailboxSearches && getServerStatus({ accounts, mailboxSearches, isOnline, termCount });
   const hasServerResults = serverMessageIds.length > 0;
+  const failures = listSearchFailures(accounts, mailboxSearches ?? []);
+  const banners = <FailureBanners failures={failures} onRetry={loadNextPages} />;
 
   function searchServer(): void {
     Keyboard.dismiss();
@@ -93,21 +95,19 @@ export function SearchResultsView({
 
   return (
     <ThreadListProvider source={source} onOpen={openItem}>
-      <FailureBanners
-        failures={listSearchFailures(accounts, mailboxSearches ?? [])}
-        onRetry={loadNextPages}
-      />
       {data.results.length > 0 ? (
         <ResultList
           data={data}
           query={query}
           title={hasServerResults ? 'On this phone and the server' : 'On this phone'}
+          banners={banners}
           canCardFloat={status?.kind !== 'complete'}
           renderServerCard={renderServerCard}
           onEndReached={loadNextPage}
         />
       ) : (
         <NoResults
+          banners={banners}
           serverCard={renderServerCard(false)}
           // The server's messages are stored before the list is read again.
           serverStatusKind={isStale && hasServerResults ? 'searching' : status?.kind}

@@ -108,6 +108,17 @@ describe('results', () => {
     expect(getOpenedRoute().pathname).toBe('/compose');
   });
 
+  it('grow by a page at the end of the list', async () => {
+    const { harness, work } = await createMail();
+    for (let index = 0; index < 60; index += 1) work.server.addMessage('INBOX');
+    await renderSearch(harness, { initialInput: 'subject' });
+    expect(screen.getByText('On this phone · 50+')).toBeOnTheScreen();
+
+    await actAndFlush(() => fireEvent(screen.getByTestId('search-results'), 'endReached'));
+
+    expect(screen.getByText('On this phone · 60')).toBeOnTheScreen();
+  });
+
   it('lose a row that the user deletes', async () => {
     await renderSearch((await createMail()).harness, { initialInput: 'from:maya' });
 

@@ -2,7 +2,6 @@ import { ChevronRight, Cloud, CloudCheck, CloudOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 
-import { TONE_COLORS } from '@/components/Badge';
 import { getFloatingStyle } from '@/components/controlAppearance';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
@@ -18,10 +17,10 @@ interface ServerSearchCardProps {
 }
 
 const APPEARANCE = {
-  available: { icon: Cloud, tone: 'info' },
-  searching: { icon: null, tone: 'info' },
-  complete: { icon: CloudCheck, tone: 'success' },
-  unavailable: { icon: CloudOff, tone: 'neutral' },
+  available: { icon: Cloud, fill: 'primaryTint', ink: 'primaryText' },
+  searching: { icon: null, fill: 'primaryTint', ink: 'primaryText' },
+  complete: { icon: CloudCheck, fill: 'successTint', ink: 'successText' },
+  unavailable: { icon: CloudOff, fill: 'separator', ink: 'textTertiary' },
 } as const;
 
 const ICON_TILE_SIZE = 40;
@@ -33,8 +32,7 @@ export function ServerSearchCard({
 }: ServerSearchCardProps): ReactElement {
   const theme = useTheme();
   const { colors } = theme;
-  const { icon: Icon, tone } = APPEARANCE[status.kind];
-  const { fill, ink } = TONE_COLORS[tone];
+  const { icon: Icon, fill, ink } = APPEARANCE[status.kind];
   const isAvailable = status.kind === 'available';
   // A disabled SpringPressable is dimmed, and the explanation must stay legible.
   const Container = isAvailable ? SpringPressable : Pressable;
@@ -65,7 +63,12 @@ export function ServerSearchCard({
         >
           {status.title}
         </Text>
-        <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={maxFontScale.control}>
+        <Text
+          variant="caption"
+          color="textTertiary"
+          numberOfLines={isFloating ? 2 : undefined}
+          maxFontSizeMultiplier={maxFontScale.control}
+        >
           {status.detail}
         </Text>
       </View>
