@@ -12,8 +12,7 @@ interface ImageServer {
 }
 
 const test = base.extend<{ imageServer: ImageServer }>({
-  async imageServer({ allowedConsoleErrors }, provide) {
-    allowedConsoleErrors.push(/Content Security Policy/);
+  async imageServer({ app: _app }, provide) {
     const requestedPaths: string[] = [];
     const server = createServer((request, response) => {
       requestedPaths.push(request.url ?? '');

@@ -12,6 +12,8 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).filter({ visible: true }).last().click();
 }
 
+scene.beforeEach(({ app }) => app.updateContacts({ permission: 'granted' }));
+
 scene('conversation', async ({ page, demo: _demo, capture }) => {
   await openThread(page, 'Launch plan for Thursday');
   await capture('conversation');

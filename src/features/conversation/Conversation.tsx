@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Sheet } from '@/components/overlay/Sheet';
 import { Screen } from '@/components/Screen';
 import type { ThreadMessage } from '@/db/threads';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useNeighborPrefetch } from '@/hooks/useMessageBody';
 import { formatQuantity } from '@/lib/formatQuantity';
 import type { ThreadListItem } from '@/lib/mailTypes';
@@ -15,7 +16,6 @@ import { MessagePage } from './MessagePage';
 import type { Step } from './messageSwipe';
 import { ThreadNavigator } from './ThreadNavigator';
 import { useConversationActions } from './useConversationActions';
-import { useGoBack } from './useGoBack';
 import { useReadingPosition } from './useReadingPosition';
 
 interface ConversationProps {

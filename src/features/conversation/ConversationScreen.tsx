@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen, ScreenHeader } from '@/components/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useThread } from '@/hooks/useThread';
 import { spacing } from '@/theme';
 
 import { Conversation } from './Conversation';
 import { PAGE_MARGIN } from './layout';
-import { useGoBack } from './useGoBack';
 
 interface ConversationScreenProps {
   threadId: string;

@@ -19,13 +19,13 @@ import { useWindowDimensions } from 'react-native';
 import { useDialogs } from '@/components/overlay/DialogProvider';
 import { useThreadCommands } from '@/components/thread/useThreadCommands';
 import type { ThreadMessage } from '@/db/threads';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useMailboxes } from '@/hooks/useMailboxes';
 import { useRemoteImageSender } from '@/hooks/useRemoteImageSender';
 import type { ThreadListItem } from '@/lib/mailTypes';
 import { runInBackground } from '@/sync/context';
 
 import { FULL_ACTION_BAR_MIN_WIDTH } from './layout';
-import { useGoBack } from './useGoBack';
 
 interface ConversationAction {
   label: string;

@@ -8,6 +8,7 @@ import { Screen, ScreenHeader } from '@/components/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useAttachmentFile, type AttachmentFile } from '@/hooks/useAttachment';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { getAttachmentName } from '@/lib/attachmentNames';
 import { formatFileSize } from '@/lib/formatFileSize';
@@ -15,7 +16,6 @@ import { useServices } from '@/services/ServicesProvider';
 import { radius, spacing } from '@/theme';
 
 import { describeLoadFailure } from '../loadFailure';
-import { useGoBack } from '../useGoBack';
 import { isPdf, isViewableImage } from './attachmentTypes';
 import { useShareFile } from './useShareFile';
 import { ZoomableImage } from './ZoomableImage';

@@ -79,7 +79,7 @@ function buildSharedStyles({ colors }: Theme): string {
     html { -webkit-text-size-adjust: 100%; }
     braid-frame { display: block; overflow: hidden; }
     braid-content { display: flow-root; transform-origin: 0 0; overflow-wrap: break-word; }
-    img[data-blocked] { background-color: rgba(128, 128, 128, 0.14); border-radius: 6px; }
+    img[data-blocked] { background-color: rgba(128, 128, 128, 0.14); clip-path: inset(1px round 6px); }
     .${FOLD_CLASS} > summary { display: block; width: 56px; padding: 8px 0; outline: none; }
     .${FOLD_CLASS} > summary::-webkit-details-marker { display: none; }
     .${FOLD_CLASS} > summary::before {

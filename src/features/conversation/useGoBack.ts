@@ -1,7 +1,0 @@
-import { useRouter } from 'expo-router';
-
-/** Returns a function that leaves the screen. After a deep link it goes to the mail list. */
-export function useGoBack(): () => void {
-  const router = useRouter();
-  return () => (router.canGoBack() ? router.back() : router.replace('/'));
-}
