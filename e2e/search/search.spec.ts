@@ -88,7 +88,7 @@ test(
 
     await search.serverButton.tap();
 
-    await expect(page.getByText('Couldn’t search Personal')).toBeVisible();
+    await expect(page.getByText('Couldn’t search Personal', { exact: true })).toBeVisible();
     await expect(search.rows).toHaveText([/Signed lease/]);
   },
 );

@@ -92,7 +92,7 @@ export function getServerStatus(input: ServerStatusInput): ServerStatus {
   }
   const failedNames = joinNamesByStatus('failed');
   const detail = failedNames
-    ? `Try ${failedNames} again.`
+    ? `Couldn’t search ${failedNames}. Try again.`
     : appendPopNote(`Older mail in ${describeLocation(input)}.`);
   return { kind: 'available', title: TITLE, detail };
 }
