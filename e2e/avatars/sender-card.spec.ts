@@ -50,6 +50,17 @@ test.describe('sender card', { tag: '@avatars' }, () => {
     await expect(page.getByTestId('recipient-chip')).toHaveAccessibleName(MAYA);
   });
 
+  test('opens from a recipient chip, which stays in the draft', async ({ page, app }) => {
+    await app.navigate(`/compose?to=maya@harbor.test&toName=${NAME}`);
+
+    await page.getByTestId('recipient-chip').click();
+    await page.getByRole('button', { name: 'View details' }).click();
+    await page.getByRole('button', { name: /^Launch plan/ }).click();
+    await page.getByRole('button', { name: 'Back' }).click();
+
+    await expect(page.getByTestId('recipient-chip')).toHaveAccessibleName(MAYA);
+  });
+
   test('shows no contact photo for a forged message', async ({ page, app, user }) => {
     await page.getByRole('button', { name: 'Use contact photos' }).click();
     await user.addMessage(buildCheckedMessage(MAYA, 'Gift cards', 'fail'));

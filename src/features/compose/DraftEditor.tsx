@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useStore } from '@tanstack/react-form';
 import { RemoveFormatting } from 'lucide-react-native';
 import { useRef, useState, type ReactElement } from 'react';
@@ -63,7 +64,7 @@ export function DraftEditor({
   const attachments = useDraftAttachments(draft.id, form, autosaver);
   const closeDraft = useCloseDraft(opened, form, autosaver, onClose);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
-  useAndroidBack(true, closeDraft);
+  useAndroidBack(useIsFocused(), closeDraft);
 
   function revealErrors(message: string): void {
     system.playHaptic('warning');

@@ -1,4 +1,5 @@
-import { ArrowRight, Pencil, X } from 'lucide-react-native';
+import { useRouter } from 'expo-router';
+import { ArrowRight, CircleUserRound, Pencil, X } from 'lucide-react-native';
 
 import { useDialogs } from '@/components/overlay/DialogProvider';
 import {
@@ -14,6 +15,8 @@ import type { Address } from '@/lib/mailTypes';
 import type { ComposeForm } from './useComposeForm';
 
 export const RECIPIENT_LABELS: Record<RecipientField, string> = { to: 'To', cc: 'Cc', bcc: 'Bcc' };
+
+const DETAILS_CHOICE = { value: 'details', label: 'View details', icon: CircleUserRound } as const;
 
 function appendRecipients(form: ComposeForm, field: RecipientField, added: Address[]): void {
   form.setFieldValue(field, (current) => deduplicateRecipients([...current, ...added]));
@@ -37,6 +40,7 @@ interface RecipientEditor {
 
 export function useRecipientEditor(form: ComposeForm, field: RecipientField): RecipientEditor {
   const dialogs = useDialogs();
+  const router = useRouter();
   const setText = (text: string): void => form.setFieldValue(`typedText.${field}`, text);
 
   return {
@@ -55,10 +59,11 @@ export function useRecipientEditor(form: ComposeForm, field: RecipientField): Re
     async showRecipientMenu(recipient) {
       const isValid = isValidEmail(recipient.email);
       const address = recipient.name ? recipient.email : undefined;
-      const choice = await dialogs.choose<RecipientField | 'edit' | 'remove'>({
+      const choice = await dialogs.choose<RecipientField | 'details' | 'edit' | 'remove'>({
         title: recipient.name ?? recipient.email,
         message: isValid ? address : 'This isn’t an email address.',
         choices: [
+          ...(isValid ? [DETAILS_CHOICE] : []),
           { value: 'edit', label: 'Edit', icon: Pencil },
           ...RECIPIENT_FIELDS.filter((other) => isValid && other !== field).map((other) => ({
             value: other,
@@ -69,6 +74,11 @@ export function useRecipientEditor(form: ComposeForm, field: RecipientField): Re
         ],
       });
       if (choice === null) return false;
+      if (choice === 'details') {
+        const params = { email: recipient.email, name: recipient.name ?? undefined };
+        router.push({ pathname: '/sender', params });
+        return false;
+      }
 
       form.setFieldValue(field, (current) =>
         current.filter(({ email }) => email !== recipient.email),
