@@ -40,7 +40,7 @@ export function AvatarFace({ avatar, initials, tint, size }: AvatarFaceProps): R
   const backgroundColor = isForged ? colors.track : tint.fill;
   const isSmall = size < MIN_SIZE_FOR_TWO_INITIALS;
   const [firstInitial] = splitGraphemes(initials);
-  const fontSize = size * (isSmall ? 0.48 : 0.37);
+  const fontSize = size * (isSmall ? 0.44 : 0.37);
   const initialsText = (
     <Text
       allowFontScaling={false}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAvatarState } from '@/hooks/useAvatar';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useMailContext } from '@/hooks/useMailContext';
 import { useStoredSettings, useUpdateSettings } from '@/hooks/useSettings';
 import { requestContactPhotos } from '@/sync/avatars/contactPhotos';
@@ -14,6 +15,9 @@ import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
+/** In a narrower window the button needs the icon's width. */
+const MIN_WIDTH_FOR_ICON = 300;
+
 /** Offers contact photos until the user answers the system prompt or dismisses the card. */
 export function ContactPhotosCard(): ReactElement | null {
   const context = useMailContext();
@@ -21,14 +25,17 @@ export function ContactPhotosCard(): ReactElement | null {
   const settings = useStoredSettings();
   const updateSettings = useUpdateSettings();
   const permission = useAvatarState((state) => state.contactsPermission);
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_ICON);
   if (permission !== 'undetermined' || !settings?.showAvatars) return null;
   if (settings.isContactsCardDismissed) return null;
 
   return (
     <Card testID="contact-photos-card" style={styles.card}>
-      <View style={[styles.icon, { backgroundColor: tints.orange.fill }]}>
-        <BookUser size={21} color={tints.orange.ink} />
-      </View>
+      {!isNarrow && (
+        <View style={[styles.icon, { backgroundColor: tints.orange.fill }]}>
+          <BookUser size={21} color={tints.orange.ink} />
+        </View>
+      )}
       <View style={styles.content}>
         <Text weight="heavy" style={styles.title}>
           See who’s writing

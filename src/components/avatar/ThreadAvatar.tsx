@@ -17,7 +17,8 @@ interface ThreadAvatarProps {
   ringColor?: string;
 }
 
-const PAIR_SIZE_RATIO = 0.68;
+/** The largest ratio at which the front picture leaves the rear one's initial uncovered. */
+const PAIR_SIZE_RATIO = 0.62;
 const RING_WIDTH = 2;
 const NOBODY: AvatarPerson = { email: '' };
 

@@ -6,10 +6,10 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useBottomBarInset } from '@/components/Screen';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { spacing, useTheme } from '@/theme';
 
 import type { SendOptions } from './useComposeForm';
-import { useIsNarrow } from './useIsNarrow';
 
 const BUTTON_SIZE = 52;
 /** The width, at the default text size, from which three buttons fit with their icons. */

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { listRecipients } from '@/lib/compose/recipients';
 import {
   addRecipients,
@@ -15,7 +16,6 @@ import type { Recipients } from '@/lib/compose/types';
 import { useServices } from '@/services/ServicesProvider';
 
 import type { ComposeForm } from './useComposeForm';
-import { useIsNarrow } from './useIsNarrow';
 
 const MIN_WIDTH_FOR_LABEL = 340;
 

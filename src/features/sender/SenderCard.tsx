@@ -8,6 +8,7 @@ import { ForgeryNotice } from '@/components/avatar/ForgeryNotice';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/overlay/ToastProvider';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useServices } from '@/services/ServicesProvider';
 import { runInBackground } from '@/sync/context';
 import { spacing } from '@/theme';
@@ -19,15 +20,25 @@ interface SenderCardProps extends SenderProps {
   onNavigate(destination: Href): void;
 }
 
+/** In a narrower window the three actions do not fit on one line. */
+const MIN_WIDTH_FOR_ONE_LINE = 300;
+
 export function SenderCard({ onNavigate, ...sender }: SenderCardProps): ReactElement {
   const { system } = useServices();
   const showToast = useToast();
+  const isNarrow = useIsNarrow(MIN_WIDTH_FOR_ONE_LINE);
   const { name, email } = sender.address;
 
   async function copyAddress() {
     await system.copyText(email);
     showToast({ message: 'Address copied', icon: Copy });
   }
+
+  const copyAction = {
+    icon: Copy,
+    label: 'Copy address',
+    onPress: () => runInBackground(copyAddress()),
+  };
 
   return (
     <>
@@ -52,12 +63,11 @@ export function SenderCard({ onNavigate, ...sender }: SenderCardProps): ReactEle
           onPress={() => onNavigate({ pathname: '/search', params: { query: `from:${email}` } })}
           style={styles.action}
         />
-        <IconButton
-          icon={Copy}
-          label="Copy address"
-          size={52}
-          onPress={() => runInBackground(copyAddress())}
-        />
+        {isNarrow ? (
+          <Button {...copyAction} variant="secondary" style={styles.action} />
+        ) : (
+          <IconButton {...copyAction} size={52} />
+        )}
       </View>
       {/* The real sender's history would lend credit to a forged message. */}
       {sender.dmarc !== 'fail' && (
