@@ -62,6 +62,29 @@ def test_read_only_mailbox_refuses_only_its_action(client, imap_server):
     assert result.error.code == "mail_server_error"
 
 
+def test_mailbox_is_unselected_for_status_after_a_refused_sort(client, imap_server):
+    imap_server.set_capabilities("UNSELECT SORT")
+    imap_server.add_rule("UID SORT", "NO Internal error")
+    client.request_sync("INBOX")
+    client.list_mailboxes()
+    assert imap_server.find_commands("UNSELECT") == ["UNSELECT"]
+
+
+def test_body_fetched_under_another_uid_validity_is_not_returned(client, imap_server):
+    message = client.sync_mailbox().messages[0]
+    imap_server.add_rule("UID FETCH", '* 2 FETCH (UID 2 BODY[1] "Another message")')
+    with expect_error_code("uid_validity_changed"):
+        client.fetch_message(message.uid, body_ref=message.body_ref, uid_validity=9)
+
+
+def test_body_in_a_missing_mailbox_is_reported_as_such(client, imap_server):
+    message = client.sync_mailbox().messages[0]
+    imap_server.add_rule("EXAMINE", "NO Failed")
+    imap_server.add_rule("UID FETCH", "BAD No mailbox selected")
+    with expect_error_code("mailbox_not_found"):
+        client.fetch_message(message.uid, body_ref=message.body_ref)
+
+
 def test_select_without_uidnext_syncs(client, imap_server):
     imap_server.add_rule("EXAMINE", "* 2 EXISTS", "* OK [UIDVALIDITY 1] .")
     assert get_subjects(client.sync_mailbox()) == ["message 2", "message 1"]

@@ -106,8 +106,11 @@ class ImapConnection:
         try:
             self.run_commands(command, *read_commands)
         except GatewayError as error:
+            if self.client.pop_response_line("UIDVALIDITY"):
+                # The server refused only one of `read_commands`.
+                self.selected_path = path
             # Few servers say in a response code that the mailbox does not exist.
-            if is_unexplained_refusal(error) and not self._is_selectable(path):
+            elif is_unexplained_refusal(error) and not self._is_selectable(path):
                 raise GatewayError(ErrorCode.MAILBOX_NOT_FOUND, "No such mailbox.") from error
             raise
         self.selected_path = path
@@ -152,6 +155,15 @@ class ImapConnection:
         self.client.pop_responses("FETCH")
         self.run_commands(*(f"UID FETCH {batch} ({items})" for batch in batches))
         return self._read_fetch_responses(requested_uids)
+
+    def select_and_fetch_items(
+        self, path: str, uid_validity: int, uid: int, items: str
+    ) -> FetchItems | None:
+        """Takes one round trip. Returns None if the message no longer exists."""
+        self.select_mailbox(
+            path, uid_validity=uid_validity, read_commands=[f"UID FETCH {uid} ({items})"]
+        )
+        return self._read_fetch_responses({uid}).get(uid)
 
     def fetch_changed_items(self, uids: set[int], items: str, modseq: int) -> dict[int, FetchItems]:
         self.client.pop_responses("FETCH")
