@@ -16,7 +16,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 /** In a narrower window the button needs the icon's width. */
-const MIN_WIDTH_FOR_ICON = 300;
+const MIN_WIDTH_FOR_ICON = 340;
 
 /** Offers contact photos until the user answers the system prompt or dismisses the card. */
 export function ContactPhotosCard(): ReactElement | null {

@@ -20,8 +20,8 @@ interface SenderCardProps extends SenderProps {
   onNavigate(destination: Href): void;
 }
 
-/** In a narrower window the three actions do not fit on one line. */
-const MIN_WIDTH_FOR_ONE_LINE = 300;
+/** In a narrower window the copy button wraps, and takes a label to fill its line. */
+const MIN_WIDTH_FOR_ONE_LINE = 340;
 
 export function SenderCard({ onNavigate, ...sender }: SenderCardProps): ReactElement {
   const { system } = useServices();
