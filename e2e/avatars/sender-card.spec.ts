@@ -71,6 +71,24 @@ test.describe('sender card', { tag: '@avatars' }, () => {
     await expect(card.getByTestId('avatar-forged')).toBeVisible();
   });
 
+  test('shows the warning for a forged sender repeated in Reply-To', async ({
+    page,
+    app,
+    user,
+  }) => {
+    await user.addMessage({ ...buildCheckedMessage(MAYA, 'Gift cards', 'fail'), replyTo: MAYA });
+    await app.syncAccounts();
+    await getRow(page, 'Gift cards').click();
+    await page.getByRole('button', { name: /^Details\./ }).click();
+
+    await page
+      .getByRole('button', { name: `${NAME}, maya@harbor.test` })
+      .nth(1)
+      .click();
+
+    await expect(page.getByRole('dialog').getByTestId('avatar-forged')).toBeVisible();
+  });
+
   test('searches for all mail from the sender', async ({ page, app, user }) => {
     await user.addMessage({ from: MAYA, subject: 'Climbing' });
     await user.addMessage({ subject: 'From someone else' });

@@ -37,7 +37,8 @@ function AddressLink({
   messageId,
 }: {
   address: Address;
-  messageId?: string;
+  /** Passed for every field, because a forged message can repeat its sender in any of them. */
+  messageId: string;
 }): ReactElement {
   const router = useRouter();
   const { name, email } = address;
@@ -81,7 +82,7 @@ export function MessageDetails({ message }: { message: Message }): ReactElement 
       {addressFields.map(([label, addresses]) => (
         <DetailRow key={label} label={label}>
           {addresses.map((address, index) => (
-            <AddressLink key={index} address={address} />
+            <AddressLink key={index} address={address} messageId={message.id} />
           ))}
         </DetailRow>
       ))}

@@ -9,7 +9,7 @@ import { SenderCard } from './SenderCard';
 interface SenderScreenProps {
   email: string;
   name?: string;
-  /** The message that the card was opened from, if `email` sent it. */
+  /** The message that the card was opened from. Its facts apply only if `email` sent it. */
   messageId?: string;
 }
 
