@@ -72,6 +72,17 @@ describe('searchThreads', () => {
     });
   });
 
+  it('marks a forged match although its sender’s newest message passed DMARC', async () => {
+    const { harness, server } = await createMailbox();
+    const forged = server.addMessage('INBOX', { snippet: 'Lisbon?', dmarc: 'fail' });
+    server.addMessage('INBOX', { inReplyTo: forged.messageIdHeader, dmarc: 'pass' });
+    await harness.sync();
+
+    const { results } = await searchStoredMail(harness, 'lisbon');
+
+    expect(results).toMatchObject([{ item: { participants: [{ dmarc: 'fail' }] } }]);
+  });
+
   it('prefers the index match to a newer server match in its thread', async () => {
     const { harness, server } = await createMailbox();
     const first = server.addMessage('INBOX', { subject: 'Trip', snippet: 'Lisbon?' });

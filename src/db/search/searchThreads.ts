@@ -5,6 +5,7 @@ import type { Participant, ThreadListItem } from '@/lib/mailTypes';
 import { buildExcerpt, containsMatch, listHighlightTerms } from '@/lib/search/excerpt';
 import type { SearchQuery, SearchTerm } from '@/lib/search/query';
 
+import { listOwnAddresses } from '../accounts';
 import { inList, type Database, type Queryable } from '../database';
 import type { Mailbox } from '../schema/mailboxes';
 import { messageBodies, messages, type Message } from '../schema/messages';
@@ -79,13 +80,18 @@ async function loadExcerpt(db: Queryable, message: Message, terms: SearchTerm[])
   return buildExcerpt(body?.text ?? '', hiddenTerms) ?? message.snippet;
 }
 
-function putSenderFirst(item: ThreadListItem, message: Message): Participant[] {
+/** The row's picture must follow the matching message: a newer one may differ in `dmarc`. */
+function buildSender(message: Message, isSpam: boolean, ownAddresses: Set<string>): Participant {
+  const { senderName: name, senderEmail: email, dmarc } = message;
+  return { name, email, dmarc, isSpam, isSelf: ownAddresses.has(email) && dmarc !== 'fail' };
+}
+
+function putSenderFirst(item: ThreadListItem, sender: Participant): Participant[] {
   if (item.showsRecipients) return item.participants;
   // Authors behind one mailing list address differ by name.
   const isSender = ({ email, name, isSelf }: Participant) =>
-    email === message.senderEmail && (isSelf || name === message.senderName);
-  const senders = item.participants.filter(isSender);
-  return [...senders, ...item.participants.filter((participant) => !isSender(participant))];
+    (isSelf && sender.isSelf) || (email === sender.email && name === sender.name);
+  return [sender, ...item.participants.filter((participant) => !isSender(participant))];
 }
 
 async function readResults(db: Queryable, search: ThreadSearch): Promise<SearchResults> {
@@ -105,6 +111,7 @@ async function readResults(db: Queryable, search: ThreadSearch): Promise<SearchR
   const items = await listThreadItemsByIds(db, threadIds, listOptions);
   const shownMessages = await db.select().from(messages).where(inList(messages.id, messageIds));
   const messageByThread = new Map(shownMessages.map((message) => [message.threadId, message]));
+  const ownAddresses = await listOwnAddresses(db);
 
   const results: SearchResult[] = [];
   // Duplicate threads of several accounts have the same `threadIds`.
@@ -114,8 +121,9 @@ async function readResults(db: Queryable, search: ThreadSearch): Promise<SearchR
     const mailbox = messageMailboxes.find(({ role }) => role === 'DRAFTS') ?? messageMailboxes[0];
     if (!message || !mailbox) throw new Error(`Thread ${item.id} has no matching message.`);
     const snippet = await loadExcerpt(db, message, query.terms);
+    const sender = buildSender(message, mailbox.role === 'SPAM', ownAddresses);
     results.push({
-      item: { ...item, snippet, date: message.date, participants: putSenderFirst(item, message) },
+      item: { ...item, snippet, date: message.date, participants: putSenderFirst(item, sender) },
       messageId: message.id,
       mailbox: { id: mailbox.id, role: mailbox.role },
     });
