@@ -35,6 +35,9 @@ export class FakeContactsService implements ContactsService {
     return contacts.slice(offset, offset + limit);
   }
 
+  /** The photos are data URIs, so there is no file to delete. */
+  async deletePhotoFiles(): Promise<void> {}
+
   private readChanges(): Partial<ContactsState> {
     return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
   }

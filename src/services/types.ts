@@ -31,6 +31,8 @@ export interface ContactsService {
   requestPermission(): Promise<ContactsPermission>;
   /** Returns fewer than `limit` contacts on the last page. */
   listContacts(offset: number, limit: number): Promise<DeviceContact[]>;
+  /** Deletes the copies of photos that `listContacts` wrote. */
+  deletePhotoFiles(): Promise<void>;
 }
 
 export interface TransferOptions {

@@ -109,6 +109,7 @@ export class AvatarHarness extends TestHarness {
         getPermission: async () => this.permission,
         requestPermission: async () => (this.permission = this.promptResult),
         listContacts: async (offset, limit) => this.contacts.slice(offset, offset + limit),
+        deletePhotoFiles: async () => {},
       },
       images: {
         pickImages: async () => [],

@@ -59,6 +59,7 @@ export function createFakeServices(): FakeServices {
       getPermission: async () => 'undetermined',
       requestPermission: async () => 'denied',
       listContacts: async () => [],
+      deletePhotoFiles: async () => {},
     },
     files: createFakeFileService(),
     images: {

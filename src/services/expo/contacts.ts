@@ -6,6 +6,7 @@ import {
   getPermissionsAsync,
   requestPermissionsAsync,
 } from 'expo-contacts';
+import { Directory, Paths } from 'expo-file-system';
 
 import type { ContactsPermission, ContactsService } from '../types';
 
@@ -28,5 +29,11 @@ export const contactsService: ContactsService = {
       emails: (contact.emails ?? []).flatMap((email) => email.address ?? []),
       photoUri: contact.thumbnail ?? null,
     }));
+  },
+
+  async deletePhotoFiles() {
+    // On iOS, expo-contacts writes each thumbnail here and never deletes it.
+    const directory = new Directory(Paths.cache, 'Contacts');
+    if (directory.exists) directory.delete();
   },
 };

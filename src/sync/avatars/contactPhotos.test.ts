@@ -80,6 +80,27 @@ it('drops the photos when access is revoked', async () => {
   expect(listIndexedEmails()).toEqual([]);
 });
 
+it.each([
+  ['deletes', 'denied', 1],
+  ['keeps', 'granted', 0],
+] as const)('%s the photo files on foreground when access is %s', async (_, permission, count) => {
+  await harness.launch();
+  const deletePhotoFiles = jest.spyOn(harness.services.contacts, 'deletePhotoFiles');
+  harness.permission = permission;
+
+  await harness.returnToForeground();
+
+  expect(deletePhotoFiles).toHaveBeenCalledTimes(count);
+});
+
+it('deletes the photo files of the previous launch', async () => {
+  const deletePhotoFiles = jest.spyOn(harness.services.contacts, 'deletePhotoFiles');
+
+  await harness.launch();
+
+  expect(deletePhotoFiles).toHaveBeenCalledTimes(1);
+});
+
 it('reads no contact while avatars are off', async () => {
   await updateSettings(harness.context, { showAvatars: false });
   const listContacts = jest.spyOn(harness.services.contacts, 'listContacts');

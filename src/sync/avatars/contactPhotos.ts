@@ -16,7 +16,11 @@ export function refreshContactPhotos(context: MailContext): Promise<void> {
     store.setState({ contactsPermission });
     const { showAvatars } = await getSettings(context.db);
     const hasAccess = contactsPermission === 'granted' || contactsPermission === 'limited';
-    const contactPhotos = showAvatars && hasAccess ? await buildPhotoIndex(contacts) : new Map();
+    const showsPhotos = showAvatars && hasAccess;
+    // While no row draws a photo file, the copies of contacts that are no longer shared can go.
+    if (!showsPhotos || store.getState().contactPhotos.size === 0)
+      await contacts.deletePhotoFiles();
+    const contactPhotos = showsPhotos ? await buildPhotoIndex(contacts) : new Map();
     // Reading the contacts rewrites photo files that the system had evicted, so they get a retry.
     store.setState({ contactPhotos, brokenUris: new Set() });
   });
