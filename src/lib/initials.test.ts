@@ -12,6 +12,7 @@ describe('getInitials', () => {
     ['Carvalho, Inês', 'IC'],
     ['van der Berg, Anna', 'AB'],
     ['Dr. Hana Sato', 'HS'],
+    ['Prof. Dr. med. Hans Müller', 'HM'],
     ['Sato, Dr. Hana', 'HS'],
     ['Hana Sato, PhD', 'HS'],
     ['Hana Sato, Head of Design', 'HS'],
@@ -36,6 +37,7 @@ describe('getInitials', () => {
     ['𠮷田', '𠮷'],
     ['김민준', '김'],
     ['محمد علي', 'م'],
+    ['प्रिया शर्मा', 'प्रि'],
     ['Иван Петров', 'ИП'],
     ['Studio 54', 'S'],
     ['Dr.', 'D'],
@@ -55,12 +57,28 @@ describe('getInitials', () => {
     expect(getInitials({ name: null, email })).toBe(expected);
   });
 
-  it.each(['No Reply', 'no-reply@fernbank.test', '""', '  '])(
-    'uses the address when the name is %j',
-    (name) => {
-      expect(getInitials({ name, email: 'no-reply@fernbank.test' })).toBe('F');
-    },
-  );
+  it.each([
+    'No Reply',
+    'Do Not Reply - Fernbank',
+    'noreply (Fernbank)',
+    'no-reply@fernbank.test',
+    '""',
+    '  ',
+  ])('uses the address when the name is %j', (name) => {
+    expect(getInitials({ name, email: 'no-reply@fernbank.test' })).toBe('F');
+  });
+
+  it('reads a name that repeats the local part as an address', () => {
+    const address = { name: 'maya.lindqvist', email: 'maya.lindqvist@harbor.test' };
+
+    expect(getInitials(address)).toBe('ML');
+  });
+
+  it('inverts a name with two surnames when the address confirms the given name', () => {
+    const address = { name: 'García López, María', email: 'maria.garcia@harbor.test' };
+
+    expect(getInitials(address)).toBe('ML');
+  });
 
   it('reads only the start of a very long name', () => {
     const name = `Maya ${'L'.repeat(100_000)} Zed`;

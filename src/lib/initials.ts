@@ -1,6 +1,8 @@
 import { getDomainWithoutSuffix } from 'tldts';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { foldText } from './textMatches';
+
 interface NamedAddress {
   name?: string | null;
   email: string;
@@ -11,7 +13,7 @@ const MAX_NAME_LENGTH = 200;
 const BRACKETED_TEXT = /\([^)]*\)|\[[^\]]*\]|<[^>]*>|\{[^}]*\}|（[^）]*）|【[^】]*】/g;
 /** "Maya via Design List", "Maya from Harbor", "Maya | Harbor", "Maya - Harbor". */
 const AFFILIATION_SEPARATOR = /\s(?:via|from|at|on behalf of|[-–—|·•@/])\s/;
-const TITLE = /^(?:dr|dra|prof|mr|mrs|ms|mx|miss|sir|rev|herr|frau|mme|sra|dott|ing)\.?$/i;
+const TITLE = /^(?:dr|dra|prof|mr|mrs|ms|mx|miss|sir|rev|herr|frau|mme|sra|dott|ing)\.?$|^med\.$/i;
 const SUFFIX = /^(?:jr|sr|ii|iii|iv|ph\.?d|m\.?d|mba|esq|cpa|inc|llc|ltd|gmbh|corp|plc)\.?$/i;
 const AUTOMATED_LOCAL_PART = /no[-_. ]?reply|do[-_. ]?not[-_. ]?reply|^mailer-daemon$/i;
 const ROLE_LOCAL_PART =
@@ -21,7 +23,7 @@ const LETTER = /\p{L}/u;
 const EMOJI = /\p{Extended_Pictographic}|[\u{1F1E6}-\u{1F1FF}]/u;
 /** In these scripts two initials would join, or read as an unrelated word. */
 const SINGLE_INITIAL_SCRIPT =
-  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Arabic}\p{Script=Thai}]/u;
+  /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}\p{Script=Arabic}\p{Script=Thai}\p{Script=Devanagari}]/u;
 
 /** Returns one or two graphemes that stand for `address`. */
 export function getInitials(address: NamedAddress): string {
@@ -36,7 +38,7 @@ export function getInitials(address: NamedAddress): string {
  * is equal across a person's addresses and differs between authors who share one address.
  */
 export function getColorSeed(address: NamedAddress): number {
-  const key = getNameWords(address).join(' ').normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+  const key = foldText(getNameWords(address).join(' '));
   // FNV-1a.
   let hash = 0x811c9dc5;
   for (let index = 0; index < key.length; index += 1) {
@@ -48,22 +50,29 @@ export function getColorSeed(address: NamedAddress): number {
 /** Returns the words that name the person or company, given name first. */
 export function getNameWords({ name, email }: NamedAddress): string[] {
   const displayName = name?.trim().slice(0, MAX_NAME_LENGTH) ?? '';
-  if (AUTOMATED_LOCAL_PART.exec(displayName)?.[0] === displayName) return parseEmail(email);
+  const [localPart = ''] = email.split('@');
+  if (displayName === localPart) return parseEmail(email);
   if (/^\S+@\S+\.\S+$/.test(displayName)) return parseEmail(displayName);
 
-  const words = parseDisplayName(displayName);
+  const words = parseDisplayName(displayName, localPart);
+  const ownName = words.join(' ');
+  if (AUTOMATED_LOCAL_PART.exec(ownName)?.[0] === ownName) return parseEmail(email);
   if (words.length > 0) return words;
   const emoji = [...splitGraphemes(displayName)].find((grapheme) => EMOJI.test(grapheme));
   return emoji ? [emoji] : parseEmail(email);
 }
 
-function parseDisplayName(displayName: string): string[] {
+function parseDisplayName(displayName: string, localPart: string): string[] {
   const withoutBrackets = displayName.replace(BRACKETED_TEXT, ' ');
   const text = LETTER.test(withoutBrackets) ? withoutBrackets : displayName;
   const [ownName = ''] = text.trim().split(AFFILIATION_SEPARATOR);
   const [beforeComma = [], afterComma = []] = ownName.split(/[,，،]/).map(splitNameWords);
   // "Carvalho, Inês" is inverted; in "Hana Sato, Head of Design" a job title follows the comma.
-  const isInverted = beforeComma.filter(isCapitalized).length <= 1;
+  // Only the address tells that "García López, María" is inverted too.
+  const isInAddress = ([word]: string[]) =>
+    word !== undefined && foldText(localPart).includes(foldText(word));
+  const isInverted =
+    beforeComma.filter(isCapitalized).length <= 1 || [beforeComma, afterComma].every(isInAddress);
   const words = isInverted ? [...afterComma, ...beforeComma] : beforeComma;
   return words.length > 0 ? words : splitWords(ownName, /\s+/);
 }
