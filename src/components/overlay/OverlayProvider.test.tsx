@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createTestHarness } from '@/testing/harness';
 import { renderHookWithProviders } from '@/testing/render';
@@ -35,7 +35,7 @@ describe('dialogs', () => {
     const { dialogs } = renderOverlays();
     const { outcome } = openDialog(() => dialogs.confirm(CONFIRMATION));
 
-    fireEvent.press(screen.getByRole('button', { name }));
+    await fireEventAsync.press(screen.getByRole('button', { name }));
 
     expect(await outcome).toBe(expected);
   });
@@ -50,7 +50,7 @@ describe('dialogs', () => {
       dialogs.choose({ title: 'Interval', choices, selectedValue: 5 }),
     );
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Off', checked: false }));
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Off', checked: false }));
 
     expect(await outcome).toBe(0);
   });
@@ -94,7 +94,7 @@ describe('toasts', () => {
     const button = screen.getByRole('button', { name: 'Undo' });
 
     fireEvent.press(button);
-    fireEvent.press(button);
+    await fireEventAsync.press(button);
 
     expect(onPress).toHaveBeenCalledTimes(1);
   });
