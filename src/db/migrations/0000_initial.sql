@@ -177,6 +177,7 @@ CREATE TABLE `messages` (
 	`size_bytes` integer NOT NULL,
 	`body_ref` text,
 	`dmarc` text NOT NULL,
+	`bimi_selector` text,
 	`has_attachment` integer NOT NULL,
 	`seen` integer NOT NULL,
 	`flagged` integer NOT NULL,
