@@ -36,6 +36,10 @@ export class FakeSystemService implements SystemService {
     this.calls.push({ method: 'openAppSettings', value: '' });
   }
 
+  delaySuspension(operation: () => Promise<void>): Promise<void> {
+    return operation();
+  }
+
   playHaptic(kind: string): void {
     this.calls.push({ method: 'playHaptic', value: kind });
   }

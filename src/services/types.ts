@@ -97,6 +97,8 @@ export interface SystemService {
   openExternalUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
   playHaptic(kind: 'selection' | 'impact' | 'success' | 'warning'): void;
+  /** Runs `operation`, for which iOS keeps the app running about 30 s after the user leaves it. */
+  delaySuspension(operation: () => Promise<void>): Promise<void>;
 }
 
 export interface OAuthPromptRequest {

@@ -74,6 +74,7 @@ export function createFakeServices(): FakeServices {
       openExternalUrl: async () => {},
       openAppSettings: async () => {},
       playHaptic: () => {},
+      delaySuspension: (operation) => operation(),
     },
     oauth: { authorize: async () => null },
     isOnline: createObservableFlag(true),

@@ -5,6 +5,7 @@ import * as Sharing from 'expo-sharing';
 import * as WebBrowser from 'expo-web-browser';
 
 import type { SystemService } from '../types';
+import { createSuspensionDelay } from './backgroundExecution';
 
 const haptics = {
   selection: () => Haptics.selectionAsync(),
@@ -36,4 +37,6 @@ export const systemService: SystemService = {
   openAppSettings: () => Linking.openSettings(),
 
   playHaptic: (kind) => void haptics[kind](),
+
+  delaySuspension: createSuspensionDelay(),
 };
