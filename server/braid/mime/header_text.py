@@ -8,6 +8,7 @@ import binascii
 import re
 import unicodedata
 from collections import defaultdict
+from collections.abc import Iterable
 from itertools import groupby
 
 from braid.mime.charsets import decode_text
@@ -46,7 +47,8 @@ def decode_header_text(value: bytes) -> str:
     for run in _ENCODED_WORD_RUN.finditer(value):
         segments += [decode_text(value[index : run.start()]), _decode_encoded_words(run[0])]
         index = run.end()
-    segments.append(decode_text(value[index:]))
+    # Without its line ending, a Latin-1 "José" is also a valid prefix of UTF-8 text.
+    segments.append(decode_text(value[index:] + b"\n"))
     return normalize_line("".join(segments))
 
 
@@ -59,11 +61,16 @@ def normalize_line(text: str) -> str:
 
 
 def _decode_encoded_words(run: bytes) -> str:
-    # Adjacent words are joined before decoding, because mailers split multi-byte characters.
     return "".join(
-        decode_text(b"".join(map(_decode_word_payload, words)), charset)
+        decode_text(_join_word_payloads(words), charset)
         for charset, words in groupby(_ENCODED_WORD.finditer(run), _get_word_charset)
     )
+
+
+def _join_word_payloads(words: Iterable[re.Match[bytes]]) -> bytes:
+    """Adjacent words are decoded as one, because mailers split multi-byte characters."""
+    # Each ISO-2022-JP word ends with the escape to ASCII, which is invalid before another escape.
+    return b"".join(map(_decode_word_payload, words)).replace(b"\x1b(B\x1b", b"\x1b")
 
 
 def _get_word_charset(word: re.Match[bytes]) -> str:

@@ -1,31 +1,18 @@
 """The text of one body part."""
 
-import re
-
 from braid.mime.charsets import decode_text
-from braid.mime.selection import HTML_MIME_TYPE
 from braid.mime.structure import MimePart
 
-_META_CHARSET = re.compile(rb"""<meta[^<>]{0,200}?charset\s*=\s*["']?([\w-]+)""", re.IGNORECASE)
-_META_SEARCH_BYTES = 2048
 _SIGNATURE_SEPARATOR = "-- "
 
 
 def decode_part_text(part: MimePart, content: bytes) -> str:
     """Converts transfer-decoded `content` to LF-ended lines, one per format=flowed paragraph."""
-    text = decode_text(content, _get_declared_charset(part, content))
+    text = decode_text(content, part.charset)
     text = text.replace("\r\n", "\n").replace("\r", "\n")
     if part.mime_type == "text/plain" and part.parameters.get("format", "").lower() == "flowed":
         return _join_flowed_lines(text, part.parameters.get("delsp", "").lower() == "yes")
     return text
-
-
-def _get_declared_charset(part: MimePart, content: bytes) -> str:
-    charset = part.parameters.get("charset", "")
-    if charset or part.mime_type != HTML_MIME_TYPE:
-        return charset
-    meta_charset = _META_CHARSET.search(content, 0, _META_SEARCH_BYTES)
-    return meta_charset[1].decode("ascii") if meta_charset else ""
 
 
 def _join_flowed_lines(text: str, deletes_space: bool) -> str:

@@ -17,9 +17,8 @@ _PLAIN_SOURCE_BYTES = 2048
 _HTML_SOURCE_BYTES = 24 * 1024
 _MAX_SOURCE_LENGTH = 4096
 
-# What a partial fetch can leave at the end: part of a UTF-8 character, then part of an escape.
-_CUT_SEQUENCE = re.compile(rb"(?:[\xc0-\xff][\x80-\xbf]{0,3})?(?:=[0-9A-F]?)?\Z")
-_TAIL_BYTES = 6
+# A partial fetch can end inside a quoted-printable escape.
+_TRUNCATED_ESCAPE = re.compile(rb"=[0-9A-F]?\Z")
 
 _HISTORY_START = re.compile(
     r"""^(?: --[ ]$ | _{20,}\s*\n\s*\*?\w{2,12}[ ]?:
@@ -53,7 +52,7 @@ def build_snippet(part: MimePart, encoded_content: bytes) -> str:
     source_size = get_snippet_source_size(part)
     content = decode_transfer_encoding(encoded_content[:source_size], part.transfer_encoding)
     if len(encoded_content) >= source_size:
-        content = content[:-_TAIL_BYTES] + _CUT_SEQUENCE.sub(b"", content[-_TAIL_BYTES:])
+        content = _TRUNCATED_ESCAPE.sub(b"", content)
     text = decode_part_text(part, content).rstrip("\ufffd")
     return summarize_text(convert_html_to_text(text) if part.mime_type == HTML_MIME_TYPE else text)
 

@@ -40,6 +40,12 @@ class MimePart:
         return self.disposition_parameters.get("filename") or self.parameters.get("name", "")
 
     @property
+    def charset(self) -> str:
+        """Empty for "us-ascii", which IMAP servers report for a part that declares no charset."""
+        charset = self.parameters.get("charset", "").strip("'").lower()
+        return "" if charset == "us-ascii" else charset
+
+    @property
     def bare_content_id(self) -> str:
         return self.content_id.strip("<> \t")
 

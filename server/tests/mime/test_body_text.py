@@ -18,12 +18,22 @@ from tests.support.mime_entities import build_entity, build_html, build_text
         ("shift_jis", "cp932", "①こんにちは"),
         ("iso-2022-jp", "iso2022_jp", "こんにちは"),
         ("utf-8", "utf-8-sig", "Hello"),
+        ("unicode-1-1-utf-7", "utf-7", "Unzustellbar für"),
+        ("iso-2022-kr", "iso2022_kr", "안녕하세요"),
+        ("hz-gb-2312", "hz", "你好"),
+        ("base64", "utf-8", "Café"),
     ],
 )
 def test_decodes_charset(label, codec, text):
     raw_message = build_entity(f'text/plain; charset="{label}"', text.encode(codec))
 
     assert parse_message(raw_message).body_text == text
+
+
+def test_replaces_only_the_invalid_byte_of_a_body():
+    raw_message = build_text("Привет".encode() + b"\xd0!")
+
+    assert parse_message(raw_message).body_text == "Привет\ufffd!"
 
 
 def test_uses_the_meta_charset_of_unlabelled_html():

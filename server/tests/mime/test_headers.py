@@ -21,6 +21,8 @@ from braid.mime.parameters import decode_parameters, split_parameterized_value
         pytest.param(b"=?utf-7?Q?M+APw-he?=", "Mühe", id="utf-7"),
         pytest.param("Grüße".encode(), "Grüße", id="raw utf-8"),
         pytest.param("Schöne Grüße".encode("latin-1"), "Schöne Grüße", id="raw latin-1"),
+        pytest.param("José".encode("latin-1"), "José", id="raw latin-1 at the end"),
+        pytest.param(b"=?iso-2022-jp?B?GyRCJCIbKEI=?= " * 2, "ああ", id="iso-2022-jp words"),
         pytest.param("Когда встреча?".encode("koi8-r"), "Когда встреча?", id="raw koi8-r"),
         pytest.param(b"=?utf-8?Q?a=0D=0Ab=00?=", "a b", id="control characters"),
         pytest.param("cafe\u0301".encode(), "café", id="decomposed"),
