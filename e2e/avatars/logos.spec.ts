@@ -1,5 +1,5 @@
 import { expect, test } from '../support/test';
-import { buildCheckedMessage, FERNBANK, getRow, MAYA } from './senders';
+import { buildCheckedMessage, FERNBANK, getRow, MAYA, openSenderCard } from './senders';
 
 const statement = buildCheckedMessage(FERNBANK, 'Your statement', 'pass');
 
@@ -20,6 +20,24 @@ test.describe('company logos', { tag: '@avatars' }, () => {
     const logo = getRow(page, 'Check in').getByTestId('avatar-logo').locator('img');
     await expect(logo).toHaveJSProperty('naturalWidth', 288);
     expect(frames).toContainEqual(expect.stringContaining(domain));
+  });
+
+  test('shows the logo that BIMI-Selector names', async ({ page, app, user }) => {
+    const message = buildCheckedMessage(
+      'Northwind Cargo <hi@northwindair.test>',
+      'Freight',
+      'pass',
+    );
+    const headers = { ...message.headers, 'BIMI-Selector': 'v=BIMI1; s=cargo' };
+    await user.addMessage({ ...message, headers });
+    await app.addAccount(user);
+
+    const card = await openSenderCard(page, 'Freight', 'Northwind Cargo');
+
+    await expect(card.getByTestId('avatar-logo')).toBeVisible();
+    expect(await app.queryDatabase('SELECT domain FROM brand_logos')).toEqual([
+      ['cargo._bimi.northwindair.test'],
+    ]);
   });
 
   test('shows a cached logo offline after a restart', async ({ page, app, user }) => {

@@ -36,9 +36,11 @@ export async function replaceBrandLogo(tx: Queryable, logo: BrandLogo): Promise<
 
 /** Deletes the rows of domains that wrote to no account other than `accountId`. */
 export async function deleteAccountLogos(db: Queryable, accountId: string): Promise<BrandLogo[]> {
-  const { senderEmail } = messages;
+  const { senderEmail, bimiSelector } = messages;
+  const selectorPrefix = sql`coalesce(${bimiSelector} || '._bimi.', '')`;
+  const senderDomain = sql`substr(${senderEmail}, instr(${senderEmail}, '@') + 1)`;
   const otherSenderDomains = db
-    .select({ domain: sql`substr(${senderEmail}, instr(${senderEmail}, '@') + 1)` })
+    .select({ domain: sql`${selectorPrefix} || ${senderDomain}` })
     .from(messages)
     .where(ne(messages.accountId, accountId));
   return db.delete(brandLogos).where(notInArray(brandLogos.domain, otherSenderDomains)).returning();

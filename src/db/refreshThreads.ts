@@ -22,6 +22,7 @@ const summarizedColumns = {
   date: messages.date,
   headerDate: messages.headerDate,
   dmarc: messages.dmarc,
+  bimiSelector: messages.bimiSelector,
   hasAttachment: messages.hasAttachment,
   seen: messages.seen,
   flagged: messages.flagged,

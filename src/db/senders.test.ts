@@ -83,7 +83,7 @@ describe('findSenderFacts', () => {
 
     const facts = await findSenderFacts(harness.context.db, row.latestMessageId, maya.email);
 
-    expect(facts).toEqual({ dmarc: 'pass', isSpam: true });
+    expect(facts).toEqual({ dmarc: 'pass', isSpam: true, bimiSelector: null });
   });
 
   it('does not lend the result of a message to another address', async () => {

@@ -1,7 +1,8 @@
 import { and, desc, eq, exists, max, ne, notInArray, or, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { isInRole } from '@/lib/mailboxRoles';
-import type { Participant, ThreadListItem } from '@/lib/mailTypes';
+import type { ThreadListItem } from '@/lib/mailTypes';
+import { getSenderFacts, type SenderFacts } from '@/lib/resolveAvatar';
 
 import type { Queryable } from './database';
 import { loadAccountMailboxes } from './mailboxes';
@@ -9,8 +10,6 @@ import { findMessage } from './messages';
 import { mailboxes } from './schema/mailboxes';
 import { messages } from './schema/messages';
 import { listThreadItemsByIds } from './threadList';
-
-export type SenderFacts = Pick<Participant, 'dmarc' | 'isSpam'>;
 
 /** Leaves room for copies in other accounts, which merge into one row. */
 const CANDIDATES_PER_THREAD = 4;
@@ -24,7 +23,7 @@ export async function findSenderFacts(
   const message = await findMessage(db, messageId);
   if (message?.senderEmail !== email.toLowerCase()) return null;
   const { layout } = await loadAccountMailboxes(db, message.accountId);
-  return { dmarc: message.dmarc, isSpam: isInRole(message, 'SPAM', layout) };
+  return getSenderFacts({ ...message, isSpam: isInRole(message, 'SPAM', layout) });
 }
 
 /** The newest threads of all accounts that `email` wrote or received, without forged mail. */

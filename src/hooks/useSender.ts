@@ -1,7 +1,8 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { findSenderFacts, listThreadsWithPerson, type SenderFacts } from '@/db/senders';
+import { findSenderFacts, listThreadsWithPerson } from '@/db/senders';
 import type { ThreadListItem } from '@/lib/mailTypes';
+import type { SenderFacts } from '@/lib/resolveAvatar';
 
 import { useMailContext } from './useMailContext';
 

@@ -60,6 +60,7 @@ export interface Participant extends Address {
   isSelf: boolean;
   dmarc: DmarcResult;
   isSpam: boolean;
+  bimiSelector?: string | null;
 }
 
 /** What a list shows of one account's thread. Computed when its messages change. */

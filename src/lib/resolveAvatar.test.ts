@@ -44,6 +44,14 @@ describe('resolveAvatar', () => {
     );
   });
 
+  it('picks the logo that the BIMI selector of the message names', () => {
+    const sources = createSources({
+      logos: new Map([...logos, ['travel._bimi.fernbank.test', 'travel.png']]),
+    });
+
+    expect(resolveAvatar({ ...sender, bimiSelector: 'travel' }, sources).uri).toBe('travel.png');
+  });
+
   it('matches a photo in any letter case', () => {
     const person = { email: 'Hello@Fernbank.TEST' };
 

@@ -1,15 +1,18 @@
 import type { DmarcResult } from './mailTypes';
 
-export interface AvatarPerson {
-  name?: string | null;
-  email: string;
-  /** The provider's result for the message that this person sent. Absent for a recipient. */
+/** The properties of one message that decide its sender's picture. A recipient has none. */
+export interface SenderFacts {
   dmarc?: DmarcResult;
-  /** True if that message is in Spam. */
   isSpam?: boolean;
+  bimiSelector?: string | null;
 }
 
-/** Image URIs. Photos are keyed by lower-case address, logos by lower-case domain. */
+export interface AvatarPerson extends SenderFacts {
+  name?: string | null;
+  email: string;
+}
+
+/** Image URIs. Photos are keyed by lower-case address, logos by `getLogoDomain`. */
 export interface AvatarSources {
   chosenPhotos: ReadonlyMap<string, string>;
   contactPhotos: ReadonlyMap<string, string>;
@@ -41,6 +44,10 @@ export function resolveAvatar(person: AvatarPerson, sources: AvatarSources): Res
   return { kind: 'initials', uri: null };
 }
 
+export function getSenderFacts({ dmarc, isSpam, bimiSelector }: SenderFacts): SenderFacts {
+  return { dmarc, isSpam, bimiSelector };
+}
+
 export function getPhotoKey(email: string): string {
   return email.trim().toLowerCase();
 }
@@ -49,7 +56,9 @@ export function getEmailDomain(email: string): string {
   return getPhotoKey(email.slice(email.lastIndexOf('@') + 1));
 }
 
-/** Returns the domain whose logo this message may show, or null if it may show none. */
+/** Returns the name under which the gateway serves this message's logo, or null if ineligible. */
 export function getLogoDomain(person: AvatarPerson): string | null {
-  return person.dmarc === 'pass' && !person.isSpam ? getEmailDomain(person.email) : null;
+  if (person.dmarc !== 'pass' || person.isSpam) return null;
+  const domain = getEmailDomain(person.email);
+  return person.bimiSelector ? `${person.bimiSelector}._bimi.${domain}` : domain;
 }

@@ -35,6 +35,7 @@ export interface SummarizedMessage extends MessageState {
   date: number;
   headerDate: number | null;
   dmarc: DmarcResult;
+  bimiSelector?: string | null;
   hasAttachment: boolean;
 }
 
@@ -93,7 +94,8 @@ function listParticipants(
       const key = isSelf ? '' : `${email.toLowerCase()} ${showsRecipients ? '' : (name ?? '')}`;
       if (participants.has(key)) continue;
       const isSpam = isInRole(message, 'SPAM', layout);
-      participants.set(key, { name, email, isSelf, dmarc, isSpam });
+      const { bimiSelector } = message;
+      participants.set(key, { name, email, isSelf, dmarc, isSpam, bimiSelector });
       if (participants.size === MAX_PARTICIPANTS) return [...participants.values()];
     }
   }

@@ -42,6 +42,7 @@ export function buildMessageRow(
     sizeBytes: summary.sizeBytes,
     bodyRef: summary.bodyRef,
     dmarc: summary.dmarc,
+    bimiSelector: summary.bimiSelector,
     hasAttachment: summary.attachments.some((attachment) => !attachment.isInline),
     seen: summary.seen,
     flagged: summary.flagged,

@@ -47,6 +47,7 @@ export function buildSummary(overrides: Partial<MessageSummary> = {}): MessageSu
     attachments: [],
     bodyRef: null,
     dmarc: 'none',
+    bimiSelector: null,
     ...overrides,
   };
 }

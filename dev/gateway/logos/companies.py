@@ -1,7 +1,8 @@
-"""The demo's certified companies: one for each file in marks/, named after its domain."""
+"""The demo's certified companies: one for each file in marks/, named after its logo domain."""
 
 from pathlib import Path
 
+from braid.logos.selector import split_selector
 from braid.settings import Settings
 from dev.gateway.logos.authority import create_authority
 from dev.gateway.logos.network import FakeBimiNetwork
@@ -23,8 +24,7 @@ def create_demo_network() -> FakeBimiNetwork:
     )
     network = FakeBimiNetwork()
     for mark_file in MARKS_DIRECTORY.glob("*.svg"):
-        domain = mark_file.stem
-        network.publish_mark(
-            domain, authority.issue_mark_certificate(domain, mark_file.read_bytes())
-        )
+        selector, domain = split_selector(mark_file.stem)
+        chain_pem = authority.issue_mark_certificate(domain, mark_file.read_bytes())
+        network.publish_mark(domain, chain_pem, selector)
     return network

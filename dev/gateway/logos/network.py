@@ -12,10 +12,10 @@ class FakeBimiNetwork:
     txt_records: dict[str, list[str]] = field(default_factory=dict)
     documents: dict[str, bytes] = field(default_factory=dict)
 
-    def publish_mark(self, domain: str, chain_pem: bytes) -> None:
-        certificate_url = f"https://{domain}/bimi/mark.pem"
+    def publish_mark(self, domain: str, chain_pem: bytes, selector: str = "default") -> None:
+        certificate_url = f"https://{domain}/bimi/{selector}.pem"
         self.txt_records[f"_dmarc.{domain}"] = ["v=DMARC1; p=reject"]
-        self.txt_records[f"default._bimi.{domain}"] = [
+        self.txt_records[f"{selector}._bimi.{domain}"] = [
             f"v=BIMI1; l=https://{domain}/bimi/logo.svg; a={certificate_url}"
         ]
         self.documents[certificate_url] = chain_pem

@@ -11,6 +11,7 @@ from sqlmodel import Column, Field, Session, SQLModel, col, select
 class BrandLogo(SQLModel, table=True):
     __tablename__ = "brand_logo"
 
+    # The From domain, or `<selector>._bimi.<From domain>`.
     domain: str = Field(primary_key=True)
     # True while a task is queued. `expires_at` then ends the lease of a task that was lost.
     is_pending: bool = False

@@ -24,9 +24,9 @@ MAX_CHAIN_DEPTH = 4
 
 
 def verify_mark_certificate(
-    chain_pem: bytes, roots: Sequence[x509.Certificate], domains: Collection[str], now: datetime
+    chain_pem: bytes, roots: Sequence[x509.Certificate], dns_names: Collection[str], now: datetime
 ) -> x509.Certificate:
-    """Return the first certificate of `chain_pem` if it certifies a mark for one of `domains`."""
+    """Return the first certificate of `chain_pem` if it certifies a mark for one of `dns_names`."""
     verifier = (
         PolicyBuilder()
         .store(Store(list(roots)))
@@ -41,12 +41,10 @@ def verify_mark_certificate(
     except (ValueError, x509.InvalidVersion, VerificationError) as error:
         raise LogoRejectedError(f"The certificate chain is invalid: {error}") from error
 
-    certified_domains = {
-        subject.value.lower().removeprefix("default._bimi.")
-        for subject in subjects
-        if isinstance(subject, x509.DNSName)
+    certified_names = {
+        subject.value.lower() for subject in subjects if isinstance(subject, x509.DNSName)
     }
-    if certified_domains.isdisjoint(domains):
+    if certified_names.isdisjoint(dns_names):
         raise LogoRejectedError("The certificate names another domain.")
     return leaf
 

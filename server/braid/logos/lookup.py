@@ -13,8 +13,8 @@ from braid.db.brand_logo import claim_domains, list_finished_logos
 from braid.db.engine import open_session
 from braid.dependencies import Dependencies
 from braid.errors import GatewayError
-from braid.logos.domains import normalize_domain
 from braid.logos.queue import LogoQueue
+from braid.logos.selector import normalize_logo_domain
 from braid.models.logos import LogoResponse, LogoResult
 from braid.settings import Settings
 
@@ -48,7 +48,7 @@ class LogoLookup:
 
         response = LogoResponse(results=[], pending_domains=[])
         for domain in dict.fromkeys(domains):
-            ascii_domain = normalize_domain(domain)
+            ascii_domain = normalize_logo_domain(domain)
             if ascii_domain is None:
                 png, expires_at = None, now + INVALID_DOMAIN_LIFETIME
             elif row := rows_by_domain.get(ascii_domain):
@@ -79,4 +79,4 @@ def create_logo_lookup(settings: Settings, dependencies: Dependencies) -> LogoLo
 
 
 def normalize_domains(domains: Collection[str]) -> set[str]:
-    return set(filter(None, map(normalize_domain, domains)))
+    return set(filter(None, map(normalize_logo_domain, domains)))

@@ -21,11 +21,13 @@ def verify_dmarc_enforcement(
         raise LogoRejectedError("The DMARC policy is not reject, or quarantine at pct=100.")
 
 
-def find_certificate_url(resolver: DnsResolver, domain: str, organizational_domain: str) -> str:
+def find_certificate_url(
+    resolver: DnsResolver, selector: str, domain: str, organizational_domain: str
+) -> str:
     """Return the `a` tag of the BIMI record. The `l` tag is never fetched: it is not certified."""
-    record = _find_record(resolver, f"default._bimi.{domain}", "BIMI1")
+    record = _find_record(resolver, f"{selector}._bimi.{domain}", "BIMI1")
     if record is None and domain != organizational_domain:
-        record = _find_record(resolver, f"default._bimi.{organizational_domain}", "BIMI1")
+        record = _find_record(resolver, f"{selector}._bimi.{organizational_domain}", "BIMI1")
     if record is None:
         raise LogoRejectedError("The domain has no BIMI record.")
     if not record.get("a"):
@@ -35,14 +37,14 @@ def find_certificate_url(resolver: DnsResolver, domain: str, organizational_doma
 
 def _find_record(resolver: DnsResolver, name: str, version: str) -> Tags | None:
     records = [
-        tags for tags in map(_parse_tags, resolver.resolve_txt(name)) if tags.get("v") == version
+        tags for tags in map(parse_tags, resolver.resolve_txt(name)) if tags.get("v") == version
     ]
     if len(records) > 1:
         raise LogoRejectedError(f"The domain has more than one {version} record.")
     return records[0] if records else None
 
 
-def _parse_tags(record: str) -> Tags:
+def parse_tags(record: str) -> Tags:
     pairs = (tag.partition("=") for tag in record.split(";"))
     return {name.strip().lower(): value.strip() for name, _, value in pairs}
 

@@ -11,6 +11,7 @@ from braid.logos.domains import get_organizational_domain
 from braid.logos.errors import LogoRejectedError
 from braid.logos.logotype import extract_svg
 from braid.logos.records import find_certificate_url, verify_dmarc_enforcement
+from braid.logos.selector import split_selector
 from braid.logos.svg import rasterize_svg
 from braid.network.dns import DnsResolver
 from braid.network.https import HttpsFetcher
@@ -44,22 +45,26 @@ class LogoVerifier:
     providers: ProviderTable
     roots: Sequence[x509.Certificate]
 
-    def fetch_logo(self, domain: str, now: datetime) -> VerifiedLogo:
+    def fetch_logo(self, logo_domain: str, now: datetime) -> VerifiedLogo:
         """Raise LogoRejectedError if a check fails, and GatewayError if the network does."""
+        selector, domain = split_selector(logo_domain)
         organizational_domain = get_organizational_domain(domain)
         if organizational_domain is None:
             raise LogoRejectedError("The domain is a public suffix.")
         if self._is_free_mail_domain(organizational_domain):
             raise LogoRejectedError("Anyone can hold an address at the domain.")
 
-        certificate_url = find_certificate_url(self.dns_resolver, domain, organizational_domain)
+        certificate_url = find_certificate_url(
+            self.dns_resolver, selector, domain, organizational_domain
+        )
         verify_dmarc_enforcement(self.dns_resolver, domain, organizational_domain)
         chain_pem = self.https_fetcher.fetch_document(certificate_url, MAX_CHAIN_BYTES)
         if chain_pem is None:
             raise LogoRejectedError("The certificate URL has no document.")
-        certificate = verify_mark_certificate(
-            chain_pem, self.roots, {domain, organizational_domain}, now
-        )
+        domains = {domain, organizational_domain}
+        # A certificate covers a whole domain, or one of its selectors.
+        dns_names = domains | {f"{selector}._bimi.{name}" for name in domains}
+        certificate = verify_mark_certificate(chain_pem, self.roots, dns_names, now)
         png = rasterize_svg(extract_svg(certificate))
         return VerifiedLogo(png, certificate.not_valid_after_utc)
 

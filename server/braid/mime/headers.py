@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from email.utils import parsedate_to_datetime
 
+from braid.logos.selector import parse_selector_header
 from braid.mime.addresses import parse_addresses
 from braid.mime.charsets import decode_text
 from braid.mime.header_text import (
@@ -32,6 +33,7 @@ SUMMARY_HEADER_NAMES = (
     "References",
     "List-Id",
     "Authentication-Results",
+    "BIMI-Selector",
 )
 
 _BRACKETED_ID = re.compile(r"<([^<>]+)>")
@@ -55,6 +57,7 @@ class MessageHeaders:
     references: list[str]
     list_id: str | None
     authentication_results: list[str]
+    bimi_selector: str | None
 
 
 def parse_headers(header_block: bytes) -> MessageHeaders:
@@ -82,6 +85,7 @@ def parse_headers(header_block: bytes) -> MessageHeaders:
         authentication_results=[
             decode_text(value) for value in fields.get("authentication-results", [])
         ],
+        bimi_selector=parse_selector_header(decode_text(get_first_value(fields, "bimi-selector"))),
     )
 
 

@@ -48,4 +48,5 @@ def build_message_summary(
         attachments=selection.attachments if selection else [],
         body_ref=encode_body_ref(selection.body) if selection else None,
         dmarc=dmarc,
+        bimi_selector=headers.bimi_selector,
     )

@@ -16,7 +16,9 @@ class LogoStatusResponse(ApiModel):
 
 class LogoRequest(ApiModel):
     domains: list[Annotated[str, StringConstraints(max_length=253, pattern=r"^[^\x00]*$")]] = Field(
-        min_length=1, max_length=MAX_DOMAINS_PER_REQUEST
+        min_length=1,
+        max_length=MAX_DOMAINS_PER_REQUEST,
+        description="From domains, as `<selector>._bimi.<domain>` for a BIMI selector.",
     )
 
 

@@ -58,6 +58,7 @@ class MessageSummary(MessageFlags):
     attachments: list[AttachmentInfo]
     body_ref: str | None = Field(description="Opaque. Lets GET /mail/message use one fetch.")
     dmarc: DmarcResult
+    bimi_selector: str | None = Field(description="Null selects the default logo of the domain.")
 
 
 class MessageLocation(ApiModel):

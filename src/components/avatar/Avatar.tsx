@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useAvatar } from '@/hooks/useAvatar';
 import { useSettings } from '@/hooks/useSettings';
 import { getColorSeed, getInitials } from '@/lib/initials';
-import type { AvatarPerson } from '@/lib/resolveAvatar';
+import type { AvatarPerson, SenderFacts } from '@/lib/resolveAvatar';
 import { useTheme } from '@/theme';
 
 import { AvatarFace } from './AvatarFace';
@@ -11,7 +11,7 @@ import { AvatarFace } from './AvatarFace';
 export const ROW_AVATAR_SIZE = 46;
 
 /** A sender with the facts of the message on display. A recipient has only an `address`. */
-export interface SenderProps extends Pick<AvatarPerson, 'dmarc' | 'isSpam'> {
+export interface SenderProps extends SenderFacts {
   address: Pick<AvatarPerson, 'name' | 'email'>;
 }
 
@@ -26,12 +26,11 @@ export function Avatar(props: AvatarProps): ReactElement | null {
 
 function VisibleAvatar({
   address: { name, email },
-  dmarc,
-  isSpam,
   size = ROW_AVATAR_SIZE,
+  ...facts
 }: AvatarProps): ReactElement {
   const { tints } = useTheme();
-  const avatar = useAvatar({ email, dmarc, isSpam });
+  const avatar = useAvatar({ email, ...facts });
   const { initials, colorSeed } = useMemo(
     () => ({ initials: getInitials({ name, email }), colorSeed: getColorSeed({ name, email }) }),
     [name, email],

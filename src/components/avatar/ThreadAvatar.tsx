@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAvatar } from '@/hooks/useAvatar';
 import { useSettings } from '@/hooks/useSettings';
-import type { AvatarPerson } from '@/lib/resolveAvatar';
+import { getSenderFacts, type AvatarPerson } from '@/lib/resolveAvatar';
 import { useTheme } from '@/theme';
 
 import { Avatar, ROW_AVATAR_SIZE } from './Avatar';
@@ -63,7 +63,7 @@ function FrontAvatar({
 }
 
 function PersonAvatar({ person, size }: PersonAvatarProps): ReactElement {
-  return <Avatar address={person} dmarc={person.dmarc} isSpam={person.isSpam} size={size} />;
+  return <Avatar address={person} {...getSenderFacts(person)} size={size} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,12 +10,11 @@ import type { SenderProps } from './Avatar';
 /** The check mark after a name. Renders nothing unless the picture is a verified logo. */
 export function VerifiedMark({
   address,
-  dmarc,
-  isSpam,
   size = 16,
+  ...facts
 }: SenderProps & { size?: number }): ReactElement | null {
   const { colors } = useTheme();
-  const { kind } = useAvatar({ email: address.email, dmarc, isSpam });
+  const { kind } = useAvatar({ email: address.email, ...facts });
   if (kind !== 'logo') return null;
 
   return (

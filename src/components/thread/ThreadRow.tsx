@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useAvatar } from '@/hooks/useAvatar';
 import { formatListDate } from '@/lib/formatDate';
 import type { ThreadListItem } from '@/lib/mailTypes';
+import { getSenderFacts } from '@/lib/resolveAvatar';
 import { actionTints, maxFontScale, radius, spacing, useTheme } from '@/theme';
 
 import { AccountDot } from '../AccountDot';
@@ -118,11 +119,7 @@ export function ThreadRow({
               {formatParticipants(item)}
             </HighlightedText>
             {people.length === 1 && (
-              <VerifiedMark
-                address={firstPerson}
-                dmarc={firstPerson.dmarc}
-                isSpam={firstPerson.isSpam}
-              />
+              <VerifiedMark address={firstPerson} {...getSenderFacts(firstPerson)} />
             )}
             {item.messageCount > 1 && <Badge label={item.messageCount} />}
             <Text

@@ -8,6 +8,7 @@ export const chosenPhotos = sqliteTable('chosen_photos', {
 });
 
 export const brandLogos = sqliteTable('brand_logos', {
+  /** The result of `getLogoDomain`. */
   domain: text().primaryKey(),
   /** Null records that the domain has no verified logo. */
   path: text(),

@@ -48,6 +48,7 @@ export const messages = sqliteTable(
     sizeBytes: integer().notNull(),
     bodyRef: text(),
     dmarc: text().$type<DmarcResult>().notNull(),
+    bimiSelector: text(),
     hasAttachment: integer({ mode: 'boolean' }).notNull(),
     seen: integer({ mode: 'boolean' }).notNull(),
     flagged: integer({ mode: 'boolean' }).notNull(),

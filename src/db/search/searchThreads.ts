@@ -1,5 +1,3 @@
-import { eq } from 'drizzle-orm';
-
 import { groupBy } from '@/lib/collections';
 import type { Participant, ThreadListItem } from '@/lib/mailTypes';
 import { buildExcerpt, containsMatch, listHighlightTerms } from '@/lib/search/excerpt';
@@ -16,7 +14,7 @@ import {
   listMatchesByIds,
   type MessageMatch,
 } from './messageMatches';
-import { indexedBodyText, updateSearchIndex } from './searchIndex';
+import { indexedBodyText, indexNextBatch } from './searchIndex';
 import { getDiscardView, getMailScope, listLocalMailboxes, type SearchScope } from './searchScope';
 
 export const SEARCH_PAGE_SIZE = 50;
@@ -44,6 +42,8 @@ export interface SearchResults {
   results: SearchResult[];
   highlightTerms: string[];
   hasMore: boolean;
+  /** True while stored mail is still queued for the index, so that results may be missing. */
+  isIndexing: boolean;
 }
 
 function keepFirstPerKey<Item>(items: Item[], getKey: (item: Item) => unknown): Item[] {
@@ -63,27 +63,47 @@ function selectMatchPerThread(
   return sortNewestFirst(keepFirstPerKey(candidates, (match) => match.threadId));
 }
 
-/** Shows the text around a term that the row's sender and subject do not already show. */
-async function loadExcerpt(db: Queryable, message: Message, terms: SearchTerm[]): Promise<string> {
+/** Returns the highlight terms that the row's sender and subject do not already show. */
+function listHiddenTerms(message: Message, terms: SearchTerm[]): string[] {
   const heading = `${message.senderName ?? message.senderEmail} ${message.subject}`;
-  const hiddenTerms = listHighlightTerms(terms.filter(({ field }) => field === 'text')).filter(
-    (term) => !containsMatch(heading, [term]),
-  );
-  if (hiddenTerms.length === 0) return message.snippet;
-  const snippetExcerpt = buildExcerpt(message.snippet, hiddenTerms);
-  if (snippetExcerpt !== null) return snippetExcerpt;
+  return terms
+    .filter(({ field }) => field === 'text')
+    .map((term) => listHighlightTerms([term]))
+    .filter((spellings) => !containsMatch(heading, spellings))
+    .flat();
+}
 
-  const [body] = await db
-    .select({ text: indexedBodyText })
+/** Maps message ids to the text around a hidden term. Reads a body only if its snippet has none. */
+async function loadExcerpts(
+  db: Queryable,
+  shownMessages: Message[],
+  terms: SearchTerm[],
+): Promise<Map<string, string | null>> {
+  const excerpts = new Map<string, string | null>();
+  const bodyTermsById = new Map<string, string[]>();
+  for (const message of shownMessages) {
+    const hiddenTerms = listHiddenTerms(message, terms);
+    if (hiddenTerms.length === 0) continue;
+    const excerpt = buildExcerpt(message.snippet, hiddenTerms);
+    if (excerpt === null) bodyTermsById.set(message.id, hiddenTerms);
+    else excerpts.set(message.id, excerpt);
+  }
+
+  const bodies = await db
+    .select({ messageId: messageBodies.messageId, text: indexedBodyText })
     .from(messageBodies)
-    .where(eq(messageBodies.messageId, message.id));
-  return buildExcerpt(body?.text ?? '', hiddenTerms) ?? message.snippet;
+    .where(inList(messageBodies.messageId, bodyTermsById.keys()));
+  for (const { messageId, text } of bodies) {
+    excerpts.set(messageId, buildExcerpt(text, bodyTermsById.get(messageId) ?? []));
+  }
+  return excerpts;
 }
 
 /** The row's picture must follow the matching message: a newer one may differ in `dmarc`. */
 function buildSender(message: Message, isSpam: boolean, ownAddresses: Set<string>): Participant {
-  const { senderName: name, senderEmail: email, dmarc } = message;
-  return { name, email, dmarc, isSpam, isSelf: ownAddresses.has(email) && dmarc !== 'fail' };
+  const { senderName: name, senderEmail: email, dmarc, bimiSelector } = message;
+  const isSelf = ownAddresses.has(email) && dmarc !== 'fail';
+  return { name, email, isSelf, dmarc, isSpam, bimiSelector };
 }
 
 function putSenderFirst(item: ThreadListItem, sender: Participant): Participant[] {
@@ -94,7 +114,9 @@ function putSenderFirst(item: ThreadListItem, sender: Participant): Participant[
   return [sender, ...item.participants.filter((participant) => !isSender(participant))];
 }
 
-async function readResults(db: Queryable, search: ThreadSearch): Promise<SearchResults> {
+async function runSearch(db: Queryable, search: ThreadSearch): Promise<SearchResults> {
+  // One batch covers the mail that was just stored. A larger backlog must not delay the results.
+  const isIndexing = await indexNextBatch(db);
   const { query, scope, maxResultCount, serverMessageIds = [], retainedMessageIds = [] } = search;
   const mailboxes = await listLocalMailboxes(db, scope);
   const mailboxIds = mailboxes.map(({ id }) => id);
@@ -111,6 +133,7 @@ async function readResults(db: Queryable, search: ThreadSearch): Promise<SearchR
   const items = await listThreadItemsByIds(db, threadIds, listOptions);
   const shownMessages = await db.select().from(messages).where(inList(messages.id, messageIds));
   const messageByThread = new Map(shownMessages.map((message) => [message.threadId, message]));
+  const excerpts = await loadExcerpts(db, shownMessages, query.terms);
   const ownAddresses = await listOwnAddresses(db);
 
   const results: SearchResult[] = [];
@@ -120,7 +143,7 @@ async function readResults(db: Queryable, search: ThreadSearch): Promise<SearchR
     const messageMailboxes = mailboxes.filter(({ id }) => message?.mailboxIds.includes(id));
     const mailbox = messageMailboxes.find(({ role }) => role === 'DRAFTS') ?? messageMailboxes[0];
     if (!message || !mailbox) throw new Error(`Thread ${item.id} has no matching message.`);
-    const snippet = await loadExcerpt(db, message, query.terms);
+    const snippet = excerpts.get(message.id) ?? message.snippet;
     const sender = buildSender(message, mailbox.role === 'SPAM', ownAddresses);
     results.push({
       item: { ...item, snippet, date: message.date, participants: putSenderFirst(item, sender) },
@@ -129,11 +152,20 @@ async function readResults(db: Queryable, search: ThreadSearch): Promise<SearchR
     });
   }
   const highlightTerms = listHighlightTerms(query.terms);
-  return { results, highlightTerms, hasMore: matches.length > maxResultCount };
+  return { results, highlightTerms, hasMore: matches.length > maxResultCount, isIndexing };
 }
 
-/** Returns one row for each thread that has a matching message, newest match first. */
-export async function searchThreads(db: Database, search: ThreadSearch): Promise<SearchResults> {
-  await updateSearchIndex(db);
-  return db.transaction((tx) => readResults(tx, search));
+/**
+ * Returns one row for each thread that has a matching message, newest match first. Rejects if
+ * `signal` aborts before the database is free, so that fast typing queues no work.
+ */
+export function searchThreads(
+  db: Database,
+  search: ThreadSearch,
+  signal?: AbortSignal,
+): Promise<SearchResults> {
+  return db.transaction(async (tx) => {
+    if (signal?.aborted) throw new Error('The search was aborted.');
+    return runSearch(tx, search);
+  });
 }

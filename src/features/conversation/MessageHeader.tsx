@@ -15,6 +15,7 @@ import { useOwnAddresses } from '@/hooks/useOwnAddresses';
 import { useSettings } from '@/hooks/useSettings';
 import { formatListDate } from '@/lib/formatDate';
 import { getSenderName, summarizeRecipients } from '@/lib/reading/recipientSummary';
+import { getSenderFacts } from '@/lib/resolveAvatar';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 
 import { PAGE_MARGIN } from './layout';
@@ -28,7 +29,7 @@ export function MessageHeader({ message }: { message: ThreadMessage }): ReactEle
   const [isExpanded, setIsExpanded] = useState(false);
 
   const sender = getSender(message);
-  const senderProps = { address: sender, dmarc: message.dmarc, isSpam: message.isSpam };
+  const senderProps = { address: sender, ...getSenderFacts(message) };
   const name = getSenderName(sender);
   const recipients = summarizeRecipients(message, useOwnAddresses());
   const date = formatListDate(message.date, useNow('day'));

@@ -10,6 +10,7 @@ import { useNow } from '@/hooks/useNow';
 import { useOwnAddresses } from '@/hooks/useOwnAddresses';
 import { formatListDate } from '@/lib/formatDate';
 import { getSenderName } from '@/lib/reading/recipientSummary';
+import { getSenderFacts } from '@/lib/resolveAvatar';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { getSender } from './messageAddresses';
@@ -52,7 +53,7 @@ export function ThreadNavigator({
         onPress={() => onSelect(index)}
         style={[styles.entry, isCurrent && { backgroundColor: colors.primaryTint }]}
       >
-        <Avatar address={sender} dmarc={message.dmarc} isSpam={message.isSpam} size={AVATAR_SIZE} />
+        <Avatar address={sender} {...getSenderFacts(message)} size={AVATAR_SIZE} />
         <View style={styles.fill}>
           <View style={styles.line}>
             <Text variant="subhead" weight="heavy" numberOfLines={1} style={styles.name}>

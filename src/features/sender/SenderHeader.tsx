@@ -7,7 +7,7 @@ import { VerifiedMark } from '@/components/avatar/VerifiedMark';
 import { Text } from '@/components/Text';
 import { useAvatar } from '@/hooks/useAvatar';
 import { useSettings } from '@/hooks/useSettings';
-import { getEmailDomain, type AvatarKind } from '@/lib/resolveAvatar';
+import { getEmailDomain, getSenderFacts, type AvatarKind } from '@/lib/resolveAvatar';
 import { spacing } from '@/theme';
 
 function describePictureSource(kind: AvatarKind, email: string): string {
@@ -25,7 +25,7 @@ function describePictureSource(kind: AvatarKind, email: string): string {
 export function SenderHeader(sender: SenderProps): ReactElement {
   const { name, email } = sender.address;
   const { showAvatars } = useSettings();
-  const { kind } = useAvatar({ email, dmarc: sender.dmarc, isSpam: sender.isSpam });
+  const { kind } = useAvatar({ email, ...getSenderFacts(sender) });
   const picture = <Avatar {...sender} size={LARGE_AVATAR_SIZE} />;
 
   return (

@@ -164,3 +164,17 @@ it('keeps only the logos of the remaining accounts when one is deleted', async (
 
   expect(listLogoDomains()).toEqual([DOMAIN]);
 });
+
+it('keeps the logo of a BIMI selector that a remaining account uses', async () => {
+  const [work, personal] = [await harness.addAccount(), await harness.addAccount()];
+  const sender = { name: null, email: `hi@${DOMAIN}` };
+  personal.server.addMessage('INBOX', { sender, bimiSelector: 'travel' });
+  await harness.sync();
+  const logoDomain = `travel._bimi.${DOMAIN}`;
+  harness.cachedLogos = [buildLogoResult(logoDomain)];
+  await harness.requestLogos(logoDomain);
+
+  await deleteAccount(harness.context, work.account.id);
+
+  expect(listLogoDomains()).toEqual([logoDomain]);
+});

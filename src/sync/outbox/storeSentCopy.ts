@@ -48,6 +48,7 @@ export async function storeSentCopy(
     })),
     bodyRef: null,
     dmarc: 'none',
+    bimiSelector: null,
     seen: true,
     flagged: false,
   });
