@@ -83,7 +83,7 @@ def _build_address(mailbox: _Mailbox) -> Address:
         name = decode_header_text(mailbox.phrase)
     elif mailbox.has_address:
         email = _extract_email(mailbox.source)
-        name = decode_header_text(mailbox.phrase).rpartition(email or "@")[0].strip(" <")
+        name = decode_header_text(mailbox.phrase).rpartition(email or "@")[0].strip(" <,")
     else:
         email = ""
         name = decode_header_text(mailbox.phrase)

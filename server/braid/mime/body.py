@@ -1,20 +1,19 @@
 """Builds the displayable body of a message from its parts."""
 
 import base64
-from collections import Counter
 from collections.abc import Callable, Mapping, Sequence
 from html import escape
 
+from braid.mime.content_ids import (
+    count_content_id_references,
+    normalize_content_id,
+    replace_content_id_references,
+)
 from braid.mime.html_limits import check_html_limits
 from braid.mime.html_text import convert_html_to_text
 from braid.mime.limits import MAX_BODY_BYTES, MAX_INLINE_IMAGE_BYTES, check_size
 from braid.mime.part_text import decode_part_text
-from braid.mime.sanitizer import (
-    has_remote_content,
-    list_content_id_references,
-    normalize_content_id,
-    sanitize_html,
-)
+from braid.mime.sanitizer import has_remote_content, has_visible_content, sanitize_html
 from braid.mime.selection import HTML_MIME_TYPE, BodyParts
 from braid.mime.snippets import summarize_text
 from braid.mime.structure import MimePart
@@ -77,15 +76,20 @@ def _build_text(parts: list[MimePart], texts: Mapping[str, str]) -> str:
 def _build_html(
     documents: list[str], body: BodyParts, contents: dict[str, bytes], load_parts: PartLoader
 ) -> str | None:
-    reference_counts = Counter(list_content_id_references("\n".join(documents)))
-    attached_images = [part for part in body.referable_images if reference_counts[_get_key(part)]]
+    html = "".join(map(sanitize_html, documents))
+    reference_counts = count_content_id_references(html)
+    attached_images = [
+        part for part in body.referable_images if reference_counts[_get_content_id(part)]
+    ]
     if attached_images:
         contents.update(load_parts(attached_images))
 
     images = body.inline_images + attached_images
-    embedded_size = sum(part.decoded_size * reference_counts[_get_key(part)] for part in images)
+    embedded_size = sum(
+        part.decoded_size * reference_counts[_get_content_id(part)] for part in images
+    )
     check_size("embedded image size", embedded_size, _MAX_EMBEDDED_IMAGE_BYTES)
-    image_urls = {_get_key(part): _build_data_url(part, contents) for part in images}
+    image_urls = {_get_content_id(part): _build_data_url(part, contents) for part in images}
 
     # An inline image has no attachment chip, so one that the HTML omits follows the text.
     unreferenced_images = [
@@ -93,11 +97,12 @@ def _build_html(
         for content_id, url in image_urls.items()
         if not reference_counts[content_id]
     ]
-    fragments = [sanitize_html(document, image_urls) for document in documents]
-    return "".join(fragments + unreferenced_images).strip() or None
+    if not unreferenced_images and not has_visible_content(html):
+        return None
+    return (replace_content_id_references(html, image_urls) + "".join(unreferenced_images)).strip()
 
 
-def _get_key(part: MimePart) -> str:
+def _get_content_id(part: MimePart) -> str:
     return normalize_content_id(part.bare_content_id)
 
 

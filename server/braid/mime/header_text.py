@@ -18,7 +18,8 @@ from braid.mime.transfer_encoding import decode_transfer_encoding
 # Lowercase field name to its raw values, top to bottom.
 HeaderFields = dict[str, list[bytes]]
 
-ENCODED_WORD_PATTERN = r"=\?([^?\s]*)\?([bBqQ])\?([^?]*)\?="
+# Some mailers leave a question mark in the payload unencoded.
+ENCODED_WORD_PATTERN = r"=\?([^?\s]*)\?([bBqQ])\?((?:[^?]++|(?<!=)\?(?!=))*+)\?="
 
 _FIELD = re.compile(rb"^([!-9;-~]+)[ \t]*:(.*(?:\n[ \t].*)*)", re.MULTILINE)
 _ENCODED_WORD = re.compile(ENCODED_WORD_PATTERN.encode())

@@ -10,14 +10,14 @@ from braid.mime.header_text import decode_header_text, normalize_line, unescape_
 
 # An unquoted value runs to the next semicolon, because mailers leave file names with spaces bare.
 _PARAMETER = re.compile(rb'[;\s]([^\s;="]++)\s*+=\s*+(?:"((?:[^"\\]|\\.)*+)"?|([^;]*+))', re.DOTALL)
-_MAIN_VALUE = re.compile(rb"[^;\s(]*")
+_MAIN_VALUE = re.compile(rb"(?:\([^()]*\)\s*)?([^;,\s(/]*)(?:\s*(/)\s*([^;,\s(]*))?")
 _EXTENDED_NAME = re.compile(r"([^*]+)\*(\d{0,4})(\*?)")
-_CHARSET_PREFIX = re.compile(rb"([^']*)'[^']*'")
+_CHARSET_PREFIX = re.compile(rb"([\w.:-]*)'[A-Za-z-]*'")
 
 
 def split_parameterized_value(value: bytes) -> tuple[str, list[tuple[bytes, bytes]]]:
     """Splits `text/plain; charset=utf-8` into its lowercase main value and raw parameters."""
-    main_value = _MAIN_VALUE.findall(value)[0]
+    main_value = b"".join(_MAIN_VALUE.findall(value)[0])
     pairs = [
         (name, unescape_quoted_pairs(quoted_value) or bare_value.strip())
         for name, quoted_value, bare_value in _PARAMETER.findall(value)

@@ -1,8 +1,13 @@
 """The text of one body part."""
 
+import re
+
 from braid.mime.charsets import decode_text
+from braid.mime.selection import HTML_MIME_TYPE
 from braid.mime.structure import MimePart
 
+# XHTML generators write these. An HTML parser reads the rest of the document as their content.
+_SELF_CLOSED_RAW_TEXT_TAG = re.compile(r"<(?:title|style|script)\b[^<>]*/>", re.IGNORECASE)
 _SIGNATURE_SEPARATOR = "-- "
 
 
@@ -10,6 +15,8 @@ def decode_part_text(part: MimePart, content: bytes) -> str:
     """Converts transfer-decoded `content` to LF-ended lines, one per format=flowed paragraph."""
     text = decode_text(content, part.charset)
     text = text.replace("\r\n", "\n").replace("\r", "\n")
+    if part.mime_type == HTML_MIME_TYPE:
+        return _SELF_CLOSED_RAW_TEXT_TAG.sub("", text)
     if part.mime_type == "text/plain" and part.parameters.get("format", "").lower() == "flowed":
         return _join_flowed_lines(text, part.parameters.get("delsp", "").lower() == "yes")
     return text

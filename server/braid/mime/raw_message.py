@@ -19,6 +19,7 @@ from braid.mime.parameters import decode_parameters, split_parameterized_value
 from braid.mime.structure import MimePart
 
 _HEADER_END = re.compile(rb"\A\r?\n|\n\r?\n")
+_NON_FIELD_LINE = re.compile(rb"^(?![!-9;-~]+[ \t]*:|[ \t]|From )", re.MULTILINE)
 _UTF8_BYTE_ORDER_MARK = b"\xef\xbb\xbf"
 
 
@@ -33,6 +34,9 @@ class SplitMessage:
 def split_header_block(entity: bytes) -> tuple[bytes, bytes]:
     """Returns the header block and the body of a message or a part."""
     header_end = _HEADER_END.search(entity)
+    if header_end is None:
+        # Without an empty line, the body starts at the first line that is not a field.
+        header_end = _NON_FIELD_LINE.search(entity)
     if header_end is None:
         return entity, b""
     return entity[: header_end.start()], entity[header_end.end() :]
@@ -80,7 +84,7 @@ def _get_boundary(fields: HeaderFields) -> bytes:
     """Returns the raw value: decoding would change one that resembles an encoded word."""
     _, pairs = split_parameterized_value(get_first_value(fields, "content-type"))
     raw_boundary = next((value for name, value in pairs if name.lower() == b"boundary"), b"")
-    return raw_boundary or decode_parameters(pairs).get("boundary", "").encode()
+    return raw_boundary.rstrip() or decode_parameters(pairs).get("boundary", "").encode()
 
 
 def _split_entity(

@@ -4,10 +4,7 @@ Remote URLs stay in the result. The app's content security policy blocks them un
 """
 
 import re
-from collections.abc import Mapping
-from functools import partial
 from html import escape
-from urllib.parse import unquote
 
 import nh3
 from selectolax.lexbor import LexborHTMLParser
@@ -41,18 +38,18 @@ _ATTRIBUTES = {
 _LINK_SCHEMES = {"http", "https", "mailto", "tel"}
 _IMAGE_SCHEMES = {"http", "https", "cid", "data"}
 
-_CSS_CID_URL = re.compile(r"""url\(\s*["']?cid:([^"')\s]+)["']?\s*\)""", re.IGNORECASE)
-_CID_URL = re.compile(r"""cid:([^"'()<>\s]+)""", re.IGNORECASE)
 _REMOTE_URL = re.compile(
-    r"""(?:\s(?:src|background)="|url\(\s*(?:["']|&quot;)?|@import\s*["'])\s*(?:https?:)?//""",
-    re.IGNORECASE,
+    r"""(?: \s(?:src|background)=" | (?:url\(|image-set\(|@import)\s*+(?:["']|&quot;)? )
+    \s*+(?:https?:|//)""",
+    re.IGNORECASE | re.VERBOSE,
 )
+_IMAGE = re.compile(r'<img|url\(|\sbackground="', re.IGNORECASE)
+_MARKUP = re.compile(r"<style.*?</style>|<[^>]*>|&nbsp;", re.DOTALL)
 
 
-def sanitize_html(html: str, image_urls: Mapping[str, str] | None = None) -> str:
+def sanitize_html(html: str) -> str:
     """Returns a fragment without scripts, forms, frames or event handlers.
 
-    `image_urls` maps each normalized Content-ID to the data: URL that replaces its cid: URL.
     Raises MIME_DEPTH_EXCEEDED or SIZE_LIMIT_EXCEEDED for markup past the limits.
     """
     check_html_limits(html)
@@ -61,7 +58,7 @@ def sanitize_html(html: str, image_urls: Mapping[str, str] | None = None) -> str
         tags=_TAGS,
         clean_content_tags=_TAGS_REMOVED_WITH_CONTENT,
         attributes=_ATTRIBUTES,
-        attribute_filter=partial(_filter_attribute, image_urls or {}),
+        attribute_filter=_filter_attribute,
         url_schemes=_LINK_SCHEMES | _IMAGE_SCHEMES,
     )
 
@@ -70,13 +67,8 @@ def has_remote_content(sanitized_html: str) -> bool:
     return _REMOTE_URL.search(sanitized_html) is not None
 
 
-def normalize_content_id(content_id: str) -> str:
-    return unquote(content_id).lower()
-
-
-def list_content_id_references(html: str) -> list[str]:
-    """Returns the normalized Content-ID of every cid: URL, with repeats."""
-    return [normalize_content_id(content_id) for content_id in _CID_URL.findall(html)]
+def has_visible_content(sanitized_html: str) -> bool:
+    return bool(_IMAGE.search(sanitized_html) or _MARKUP.sub("", sanitized_html).strip())
 
 
 def _convert_to_fragment(html: str) -> str:
@@ -101,25 +93,19 @@ def _convert_to_fragment(html: str) -> str:
     return style_sheets + (f"<div{attribute_html}>{content}</div>" if attribute_html else content)
 
 
-def _filter_attribute(
-    image_urls: Mapping[str, str], _tag: str, name: str, value: str
-) -> str | None:
-    if name == "style":
-        return _CSS_CID_URL.sub(
-            lambda url: f"url({image_urls.get(normalize_content_id(url[1]), '')})", value
-        )
+def _filter_attribute(_tag: str, name: str, value: str) -> str | None:
     if name not in ("href", "src", "background"):
         return value
 
     url = value.strip()
     if url.startswith("//"):
         url = f"https:{url}"
+    elif url.startswith("www."):
+        url = f"https://{url}"
     scheme, colon, rest = url.partition(":")
     scheme = scheme.lower() if colon else ""
     if name == "href":
         return url if scheme in _LINK_SCHEMES or url.startswith("#") else None
-    if scheme == "cid":
-        return image_urls.get(normalize_content_id(rest))
     if scheme == "data":
         return url if rest.lower().startswith("image/") else None
     return url if scheme in _IMAGE_SCHEMES else None

@@ -16,12 +16,15 @@ from braid.models.message import AttachmentInfo
 HTML_MIME_TYPE = "text/html"
 _PLAIN_MIME_TYPES = {
     "text/plain",
+    "text/enriched",
+    "text/markdown",
     "message/delivery-status",
     "message/global-delivery-status",
     "message/disposition-notification",
 }
 _INLINE_IMAGE_MIME_TYPES = {
-    f"image/{subtype}" for subtype in ("png", "jpeg", "jpg", "pjpeg", "gif", "webp", "bmp")
+    f"image/{subtype}"
+    for subtype in ("png", "jpeg", "jpg", "pjpeg", "gif", "webp", "bmp", "heic", "avif", "svg+xml")
 }
 # Unnamed parts of these types are of no use to a reader.
 _HIDDEN_MIME_TYPES = {

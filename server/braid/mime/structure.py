@@ -8,9 +8,17 @@ from dataclasses import dataclass, field
 from braid.mime.transfer_encoding import estimate_decoded_size
 
 _MIME_TYPE = re.compile(r"[\w.+-]+/[\w.+-]+", re.ASCII)
-# Not the module's own table, which also reads the host's files.
-_MIME_TYPES = mimetypes.MimeTypes()
+_OFFICE_PREFIX = "application/vnd.openxmlformats-officedocument"
+# A new MimeTypes, because the module's own table also reads the host's files.
+_MIME_TYPES_BY_EXTENSION = mimetypes.MimeTypes().types_map[True] | {
+    ".docx": f"{_OFFICE_PREFIX}.wordprocessingml.document",
+    ".pptx": f"{_OFFICE_PREFIX}.presentationml.presentation",
+    ".xlsx": f"{_OFFICE_PREFIX}.spreadsheetml.sheet",
+    ".ics": "text/calendar",
+    ".webp": "image/webp",
+}
 _GENERIC_MIME_TYPE = "application/octet-stream"
+_UNINFORMATIVE_MIME_TYPE = re.compile(r"(?:octet-?stream|download|/unknown|/binary|/x-pdf)$")
 
 
 @dataclass(frozen=True, slots=True)
@@ -56,7 +64,8 @@ class MimePart:
     @property
     def effective_mime_type(self) -> str:
         """`mime_type`, or the type of the file name's extension where that says more."""
-        if self.mime_type != _GENERIC_MIME_TYPE and _MIME_TYPE.fullmatch(self.mime_type):
+        is_valid = _MIME_TYPE.fullmatch(self.mime_type)
+        if is_valid and not _UNINFORMATIVE_MIME_TYPE.search(self.mime_type):
             return self.mime_type
         extension = "." + self.filename.rpartition(".")[2].lower()
-        return _MIME_TYPES.types_map[True].get(extension, _GENERIC_MIME_TYPE)
+        return _MIME_TYPES_BY_EXTENSION.get(extension, _GENERIC_MIME_TYPE)

@@ -54,6 +54,37 @@ def test_takes_the_text_from_html_when_the_plain_alternative_is_blank():
     assert parse_message(raw_message).body_text == "B"
 
 
+def test_drops_an_html_alternative_that_displays_nothing():
+    html = build_html("<style>p{margin:0}</style><p>&nbsp;</p>")
+
+    assert parse_message(build_multipart("alternative", build_text(), html)).body_html is None
+
+
+def test_reads_html_after_a_self_closed_title():
+    assert parse_message(build_html("<head><title/></head><body>Hi")).body_html == "Hi"
+
+
+@pytest.mark.parametrize("content_type", ["text / html", "(note) text/html", "text/html, a=b"])
+def test_reads_an_irregular_content_type(content_type):
+    assert parse_message(build_entity(content_type, "Hi")).body_html == "Hi"
+
+
+def test_reads_markdown_as_text():
+    assert parse_message(build_entity("text/markdown", "# Hi")).body_text == "# Hi"
+
+
+def test_reads_a_part_without_an_empty_line_after_its_header():
+    raw_message = build_entity("multipart/mixed; boundary=x", "--x\nX-A: b\nHi there\n--x--")
+
+    assert parse_message(raw_message).body_text == "Hi there"
+
+
+def test_ignores_trailing_space_in_a_boundary():
+    raw_message = build_entity('multipart/mixed; boundary="x "', "--x\n\nHi\n--x--")
+
+    assert parse_message(raw_message).body_text == "Hi"
+
+
 def test_joins_text_that_an_attachment_interrupts():
     raw_message = build_multipart("mixed", build_text("Before"), PDF, build_text("After"))
 
@@ -102,8 +133,16 @@ def test_keeps_the_bytes_of_an_attached_message():
     assert extract_attachment(raw_message, "2") == attached_message
 
 
-def test_types_a_generic_attachment_by_its_extension():
-    assert parse_message(PDF).attachments[0].mime_type == "application/pdf"
+@pytest.mark.parametrize(
+    ("content_type", "expected"),
+    [
+        ("application/octet-stream; name=a.pdf", "application/pdf"),
+        ("application/force-download; name=a.PDF", "application/pdf"),
+        ("binary/octet-stream; name=a.webp", "image/webp"),
+    ],
+)
+def test_types_a_generic_attachment_by_its_extension(content_type, expected):
+    assert parse_message(build_entity(content_type, "x")).attachments[0].mime_type == expected
 
 
 def test_hides_an_unnamed_signature():
@@ -129,6 +168,30 @@ def test_includes_attachment_content_on_request():
 )
 def test_embeds_image(raw_message):
     assert f'<img src="{PNG_URL}"' in parse_message(raw_message).body_html
+
+
+@pytest.mark.parametrize(
+    ("html", "content_id"),
+    [
+        ('<img src="cid:my logo (1).png">', "my logo (1).png"),
+        ('<img src="cid:a&amp;b">', "a&b"),
+        ('<img src="&#99;id:a">', "a"),
+        ("<table background=cid:a></table>", "a"),
+        ("<p style='background:url(\"cid:a\")'></p>", "a"),
+        ("<style>p{background:url( 'cid:a' )}</style>", "a"),
+    ],
+)
+def test_embeds_an_image_only_at_its_reference(html, content_id):
+    image = build_image(f"Content-ID: <{content_id}>")
+
+    body_html = parse_message(build_multipart("related", build_html(html), image)).body_html
+
+    assert body_html.count(PNG_URL) == 1
+    assert "cid:" not in body_html
+
+
+def test_empties_a_reference_to_a_missing_image():
+    assert parse_message(LOGO_HTML).body_html == '<img src="">'
 
 
 def test_lists_an_image_in_plain_mail_as_a_file():
@@ -189,7 +252,7 @@ def test_outline_of_a_message_past_the_limits_has_its_headers():
         pytest.param(
             lambda: build_multipart(
                 "related",
-                build_html('<img src="cid:a">' * 100),
+                build_html('<img src="&#99;id:a">' * 100),
                 build_image("Content-ID: <a>", content=bytes(1_000_000)),
             ),
             id="repeated image",
