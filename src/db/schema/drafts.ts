@@ -9,6 +9,8 @@ import { messages } from './messages';
 /** Fixed when the user taps Send, so that every attempt submits the same message. */
 export interface Submission {
   idempotencyKey: string;
+  /** Set by Send again. Replaces `idempotencyKey` if the outcome of that key is still unknown. */
+  resendKey?: string;
   messageIdHeader: string;
   date: number;
   /** The messages to archive once the send has succeeded. */
@@ -20,12 +22,14 @@ export interface SendError {
   code: string;
   host: string | null;
   refusedRecipients: string[];
+  /** The SMTP server's reply to a refused message. */
+  serverReply: string | null;
 }
 
 export interface SendResult {
   refusedRecipients: string[];
   sentCopy: 'appended' | 'saved_by_provider' | 'not_stored';
-  /** True once the Sent copy, the archive action and any refusal are stored on the phone. */
+  /** True once the Sent copy and the archive action are stored on the phone. */
   isRecorded: boolean;
 }
 

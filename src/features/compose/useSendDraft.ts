@@ -54,7 +54,7 @@ export function useSendDraft(
   }
 
   async function undoSend(): Promise<void> {
-    if (await withdrawDraft(context, draft.id)) {
+    if (await withdrawDraft(context, { id: draft.id, unconfirmedSince: null })) {
       router.push({ pathname: '/compose', params: { draftId: draft.id } });
     } else {
       showToast({ message: 'Too late to undo. It’s on its way.', icon: Send });

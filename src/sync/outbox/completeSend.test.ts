@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import { listMessageAttachments } from '@/db/attachments';
+import { listMailboxes } from '@/db/mailboxes';
 import { ComposeHarness, MAYA } from '@/testing/ComposeHarness';
 import type { ServerKind } from '@/testing/FakeMailServer';
 
@@ -87,6 +88,18 @@ describe('the Sent copy', () => {
     await harness.sync();
 
     await harness.sendDraft(await harness.writeDraft());
+    await harness.sync();
+    await harness.clock.advance(millisecondsInHour);
+
+    expect(server.listSubjects('Sent')).toEqual(['Plan']);
+  });
+
+  it("goes to the server's own Sent mailbox after a send before the first sync", async () => {
+    const harness = new ComposeHarness();
+    const { account, server } = await harness.addAccount();
+
+    await harness.sendDraft(await harness.writeDraft());
+    expect(await listMailboxes(harness.context.db, account.id)).toMatchObject([{ role: 'INBOX' }]);
     await harness.sync();
     await harness.clock.advance(millisecondsInHour);
 

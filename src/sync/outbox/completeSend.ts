@@ -1,7 +1,8 @@
 import { getAccount } from '@/db/accounts';
-import { insertDraft } from '@/db/drafts';
+import { insertDraft, setDraftFields } from '@/db/drafts';
 import { findMailboxByRole } from '@/db/mailboxes';
 import { listMessageStates } from '@/db/messages';
+import type { Account } from '@/db/schema/accounts';
 import type { Draft, SendResult } from '@/db/schema/drafts';
 import type { Mailbox } from '@/db/schema/mailboxes';
 import { includesEmail, mapRecipients } from '@/lib/compose/recipients';
@@ -12,6 +13,7 @@ import { runInBackground, type MailContext } from '../context';
 import {
   deleteLocalDraft,
   deleteServerCopy,
+  DRAFTS_TOPIC,
   EDITING_FIELDS,
   updateDraft,
 } from '../drafts/draftCommands';
@@ -26,11 +28,11 @@ import { storeSentCopy } from './storeSentCopy';
 /** Returns undefined before the account's first sync, when its mailboxes are not known. */
 async function ensureSentMailbox(
   context: MailContext,
-  accountId: string,
+  account: Account,
 ): Promise<Mailbox | undefined> {
-  const mailbox = await findMailboxByRole(context.db, accountId, 'SENT');
-  if (mailbox || !(await findMailboxByRole(context.db, accountId, 'INBOX'))) return mailbox;
-  return createMailbox(context, accountId, 'Sent', 'SENT');
+  const mailbox = await findMailboxByRole(context.db, account.id, 'SENT');
+  if (mailbox || account.lastSyncAt === null) return mailbox;
+  return createMailbox(context, account.id, 'Sent', 'SENT');
 }
 
 async function archiveMessages(context: MailContext, messageIds: string[]): Promise<void> {
@@ -49,9 +51,10 @@ async function archiveMessages(context: MailContext, messageIds: string[]): Prom
 async function storeRefusedCopy(
   context: MailContext,
   draft: Draft,
-  refusedRecipients: string[],
+  result: SendResult,
 ): Promise<void> {
   const { services } = context;
+  const { refusedRecipients } = result;
   const id = `${draft.id}-refused`;
   const refusedAddresses = refusedRecipients.map((email) => ({ email }));
   const attachments = await Promise.all(
@@ -61,7 +64,7 @@ async function storeRefusedCopy(
         (await importDraftFile(services, id, services.files.getUri(attachment.path)))),
     })),
   );
-  await insertDraft(context.db, {
+  const refusedCopy: Draft = {
     ...draft,
     ...EDITING_FIELDS,
     ...mapRecipients((field) =>
@@ -72,8 +75,14 @@ async function storeRefusedCopy(
     serverMessageId: null,
     state: 'FAILED',
     submission: createSubmission(context, draft),
-    error: { code: 'partly_delivered', host: null, refusedRecipients },
+    error: { code: 'partly_delivered', host: null, refusedRecipients, serverReply: null },
+  };
+  // Atomic, so that a copy which the user has since sent or deleted is never stored again.
+  await context.db.transaction(async (tx) => {
+    await insertDraft(tx, refusedCopy);
+    await setDraftFields(tx, draft.id, { result: { ...result, refusedRecipients: [] } });
   });
+  context.changes.emit(DRAFTS_TOPIC);
 }
 
 /** Each step is safe to repeat, because the app can be killed between any two. */
@@ -83,9 +92,6 @@ async function recordSend(
   result: SendResult,
   sentMailbox: Mailbox,
 ): Promise<void> {
-  if (result.refusedRecipients.length > 0) {
-    await storeRefusedCopy(context, draft, result.refusedRecipients);
-  }
   await storeSentCopy(context, draft, sentMailbox);
   await deleteServerCopy(context, draft.serverMessageId);
   await archiveMessages(context, getSubmission(draft).archiveMessageIds);
@@ -96,8 +102,11 @@ async function recordSend(
 export async function completeSend(context: MailContext, draft: Draft): Promise<void> {
   const { result } = draft;
   if (!result) throw new Error(`Draft ${draft.id} is SENT and has no result.`);
+  // Its change event schedules this task again.
+  if (result.refusedRecipients.length > 0) return storeRefusedCopy(context, draft, result);
+
   const account = await getAccount(context.db, draft.accountId);
-  const sentMailbox = await ensureSentMailbox(context, account.id);
+  const sentMailbox = await ensureSentMailbox(context, account);
   if (sentMailbox && !result.isRecorded) await recordSend(context, draft, result, sentMailbox);
 
   const needsAppend = result.sentCopy === 'not_stored' && account.capabilities.hasServerMailboxes;

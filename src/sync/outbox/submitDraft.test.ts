@@ -50,11 +50,30 @@ describe('the undo window', () => {
     expect(harness.deliveries).toHaveLength(1);
   });
 
+  it('is skipped if the user has already left the app', async () => {
+    const { harness, draft } = await setUp();
+    harness.isForeground.setValue(false);
+    await harness.clock.advance(0);
+
+    await queueDraft(harness.context, draft.id);
+    await harness.clock.advance(0);
+
+    expect(harness.deliveries).toHaveLength(1);
+  });
+
+  it('cannot withdraw a message whose response was lost', async () => {
+    const { harness, draft } = await setUp();
+    harness.gateway.failNext(SEND_ROUTE, 'lostResponse');
+    await harness.sendDraft(draft);
+
+    expect(await withdrawDraft(harness.context, draft)).toBe(false);
+  });
+
   it('never sends a withdrawn message', async () => {
     const { harness, draft } = await setUp();
     await queueDraft(harness.context, draft.id);
 
-    await withdrawDraft(harness.context, draft.id);
+    await withdrawDraft(harness.context, draft);
     await harness.clock.advance(millisecondsInHour);
 
     expect(harness.deliveries).toEqual([]);
@@ -65,7 +84,7 @@ describe('the undo window', () => {
     harness.gateway.holdNextResponse(SEND_ROUTE);
     await harness.sendDraft(draft);
 
-    expect(await withdrawDraft(harness.context, draft.id)).toBe(false);
+    expect(await withdrawDraft(harness.context, draft)).toBe(false);
   });
 });
 
@@ -253,19 +272,47 @@ describe('an unknown outcome', () => {
     expect(harness.gateway.listRequests(SEND_ROUTE)).toHaveLength(1);
   });
 
-  it('is sent under a new key when the user asks', async () => {
-    const { harness } = await setUpUnknownOutcome();
-
+  async function sendAgain(harness: ComposeHarness) {
     await resendDraft(harness.context, (await harness.listDrafts())[0]!);
     await harness.clock.advance(0);
+  }
 
-    const [first, second] = harness.gateway
+  it('is sent under a new key when the user asks and the outcome is still unknown', async () => {
+    const { harness } = await setUpUnknownOutcome();
+    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
+
+    await sendAgain(harness);
+
+    const [first, , third] = harness.gateway
       .listRequests(SEND_ROUTE)
       .map(({ body }) => body as { idempotencyKey: string });
-    expect(second).toEqual({
+    expect(third).toEqual({
       ...first,
       idempotencyKey: expect.not.stringContaining(first!.idempotencyKey),
     });
+  });
+
+  it('asks again if the outcome of the new key is also unknown', async () => {
+    const { harness } = await setUpUnknownOutcome();
+    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
+    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
+
+    await sendAgain(harness);
+
+    expect(await harness.listDrafts()).toMatchObject([{ state: 'FAILED' }]);
+  });
+
+  it('is not delivered twice by Send again if the first send has finished since', async () => {
+    const { harness, draft } = await setUp();
+    harness.gateway.failNext(SEND_ROUTE, 'lostResponse');
+    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
+    await harness.sendDraft(draft);
+    await harness.clock.advance(millisecondsInHour);
+
+    await sendAgain(harness);
+
+    expect(harness.deliveries).toHaveLength(1);
+    expect(await harness.listDrafts()).toEqual([]);
   });
 
   it('only gets its Sent copy when the user says that it arrived', async () => {

@@ -2,6 +2,7 @@ import { millisecondsInWeek } from 'date-fns/constants';
 
 import { GatewayError, type GatewayErrorCode } from '@/api/errors';
 import { requestSend } from '@/api/outgoing';
+import type { Schemas } from '@/api/types';
 import { findMailboxByRole } from '@/db/mailboxes';
 import type { Draft, SendError } from '@/db/schema/drafts';
 
@@ -9,7 +10,7 @@ import type { MailContext } from '../context';
 import { withAuthorization } from '../credentials';
 import { updateDraft } from '../drafts/draftCommands';
 import { getBackoffFields } from './backoff';
-import { getSubmission } from './outboxCommands';
+import { getSentFields, getSubmission } from './outboxCommands';
 import { buildOutgoingMessage, findUploadFiles } from './outgoingMessage';
 
 /** Shorter than the 30 days of the gateway's idempotency record, which makes a retry safe. */
@@ -36,12 +37,31 @@ const UNCONFIRMED_CODES: GatewayErrorCode[] = [
   'send_outcome_unknown',
 ];
 
-function getFailedFields(code: string, details: Partial<SendError> = {}): Partial<Draft> {
-  const { host = null, refusedRecipients = [] } = details;
-  return { state: 'FAILED', error: { code, host, refusedRecipients } };
+const REFUSAL_CODES: GatewayErrorCode[] = [
+  'message_refused',
+  'recipients_refused',
+  'sender_refused',
+];
+
+function getFailedFields(code: SendError['code'], cause?: GatewayError): Partial<Draft> {
+  const isRefusal = cause !== undefined && REFUSAL_CODES.includes(cause.code);
+  const error = {
+    code,
+    host: cause?.host ?? null,
+    refusedRecipients: cause?.refusedRecipients ?? [],
+    // A refusal without a host is the gateway's own, and its message is not an SMTP reply.
+    serverReply: isRefusal && cause.host !== null ? cause.message : null,
+  };
+  return { state: 'FAILED', error };
 }
 
 function getFieldsAfterError(draft: Draft, error: GatewayError, now: number): Partial<Draft> {
+  const { resendKey, ...submission } = getSubmission(draft);
+  if (error.code === 'send_outcome_unknown' && resendKey !== undefined) {
+    const newSubmission = { ...submission, idempotencyKey: resendKey };
+    return { state: 'QUEUED', submission: newSubmission, nextAttemptAt: 0 };
+  }
+
   const backoffFields = getBackoffFields(draft, now);
   const isRetried =
     OUTAGE_CODES.includes(error.code) ||
@@ -53,17 +73,18 @@ function getFieldsAfterError(draft: Draft, error: GatewayError, now: number): Pa
   };
 }
 
-/** Makes one attempt to send a QUEUED draft, and stores the outcome. */
+/** Makes one attempt to send a draft, and stores the outcome. */
 export async function submitDraft(context: MailContext, draft: Draft): Promise<void> {
   const { services } = context;
-  const unconfirmedSince = draft.unconfirmedSince ?? services.clock.now();
-  if (services.clock.now() - unconfirmedSince > SAFE_RETRY_PERIOD_MS) {
-    await updateDraft(context, draft.id, getFailedFields('send_outcome_unknown'), ['QUEUED']);
+  const startedAt = services.clock.now();
+  const unconfirmedSince = draft.unconfirmedSince ?? startedAt;
+  if (startedAt - unconfirmedSince > SAFE_RETRY_PERIOD_MS) {
+    await updateDraft(context, draft.id, getFailedFields('send_outcome_unknown'), [draft.state]);
     return;
   }
   const files = await findUploadFiles(services.files, draft);
   if (!files) {
-    await updateDraft(context, draft.id, getFailedFields('attachment_missing'), ['QUEUED']);
+    await updateDraft(context, draft.id, getFailedFields('attachment_missing'), [draft.state]);
     return;
   }
 
@@ -75,25 +96,25 @@ export async function submitDraft(context: MailContext, draft: Draft): Promise<v
     sentMailbox: sentMailbox && !sentMailbox.isLocal ? sentMailbox.path : null,
   };
 
-  // Stored before the request, because the app can be killed at any point during it.
-  const sendingFields = { state: 'SENDING' as const, unconfirmedSince };
-  if (!(await updateDraft(context, draft.id, sendingFields, ['QUEUED']))) return;
+  // Stored before the request, in case its outcome never is: the app can be killed at any point.
+  const { nextAttemptAt } = getBackoffFields(draft, startedAt);
+  const sendingFields = { state: 'SENDING' as const, unconfirmedSince, nextAttemptAt };
+  if (!(await updateDraft(context, draft.id, sendingFields, [draft.state]))) return;
 
+  let response: Schemas['SendResponse'];
   try {
-    const response = await withAuthorization(context, draft.accountId, (headers) =>
+    response = await withAuthorization(context, draft.accountId, (headers) =>
       requestSend(services, headers, request, files),
     );
-    await updateDraft(context, draft.id, {
-      state: 'SENT',
-      attemptCount: 0,
-      error: null,
-      result: { ...response, isRecorded: false },
-    });
   } catch (error) {
-    if (!(error instanceof GatewayError)) {
-      await updateDraft(context, draft.id, getFailedFields('internal_error'));
-      throw error;
-    }
-    await updateDraft(context, draft.id, getFieldsAfterError(draft, error, services.clock.now()));
+    // Any other error comes from the keystore or from a response that is not JSON.
+    const cause =
+      error instanceof GatewayError
+        ? error
+        : new GatewayError({ code: 'internal_error', message: String(error) });
+    await updateDraft(context, draft.id, getFieldsAfterError(draft, cause, services.clock.now()));
+    if (cause !== error) throw error;
+    return;
   }
+  await updateDraft(context, draft.id, getSentFields(response));
 }

@@ -32,6 +32,11 @@ export async function uploadDraft(context: MailContext, draft: Draft): Promise<v
     });
   }
 
+  // Precedes the new link, which replaces the only record of the previous copy.
+  if (draft.serverMessageId !== serverMessageId) {
+    await deleteServerCopy(context, draft.serverMessageId);
+  }
+
   // The user may have edited, sent or discarded the draft during the upload.
   const currentDraft = await findDraft(context.db, draft.id);
   const isUnchanged = currentDraft?.updatedAt === draft.updatedAt;
@@ -40,7 +45,4 @@ export async function uploadDraft(context: MailContext, draft: Draft): Promise<v
     ...(isUnchanged && { saveState: 'UPLOADED' }),
   });
   if (!isLinked) await deleteServerCopy(context, serverMessageId);
-  if (draft.serverMessageId !== serverMessageId) {
-    await deleteServerCopy(context, draft.serverMessageId);
-  }
 }

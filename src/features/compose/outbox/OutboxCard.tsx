@@ -6,6 +6,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { DraftPreview } from '@/components/DraftPreview';
 import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
 import type { DraftSummary } from '@/db/schema/drafts';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { radius, spacing, useTheme } from '@/theme';
@@ -30,6 +31,11 @@ export function OutboxCard({ draft }: { draft: DraftSummary }): ReactElement {
     <View testID="outbox-card" style={[styles.card, { borderColor: colors.separator }]}>
       <DraftPreview draft={draft} />
       <Banner {...getStatusAppearance(draft)} message={describeSendStatus(draft, isOnline)} />
+      {draft.state === 'FAILED' && draft.error?.serverReply && (
+        <Text variant="caption" color="textSecondary" numberOfLines={4} selectable>
+          It replied: {draft.error.serverReply}
+        </Text>
+      )}
       {isUnknown && (
         <View style={styles.actions}>
           <Button label="Send again" size="small" onPress={actions.resend} style={styles.action} />
@@ -69,6 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderCurve: 'continuous',
   },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { GatewayError } from '@/api/errors';
 import { OutboxBanner } from '@/components/OutboxBanner';
 import type { Fault } from '@/testing/FakeGateway';
 import { renderWithProviders } from '@/testing/render';
@@ -23,6 +24,18 @@ it('gives the reason for a refusal', async () => {
   await renderAfterFault('sender_refused');
 
   expect(screen.getByText(/doesn’t let this account send from sam@example.test/)).toBeOnTheScreen();
+});
+
+it("quotes the mail server's reply to a refused message", async () => {
+  const { harness } = await createHarness();
+  harness.gateway.on('POST /mail/send', () => {
+    throw new GatewayError({ code: 'message_refused', message: '554 Spam', host: 'smtp.test' });
+  });
+  await harness.sendDraft(await harness.writeDraft());
+
+  await renderScreen(harness, '/outbox');
+
+  expect(screen.getByText('It replied: 554 Spam')).toBeOnTheScreen();
 });
 
 it('empties after a successful Retry', async () => {

@@ -42,7 +42,7 @@ export function useOutboxActions(draft: DraftSummary): OutboxActions {
         confirmLabel: 'Edit anyway',
       }));
     if (!isConfirmed) return;
-    if (await withdrawDraft(context, draft.id)) {
+    if (await withdrawDraft(context, draft)) {
       router.push({ pathname: '/compose', params: { draftId: draft.id } });
     } else {
       showToast(ALREADY_SENDING_TOAST);
