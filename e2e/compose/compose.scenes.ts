@@ -34,6 +34,16 @@ scene('reply and forward', async ({ page, app, composer, capture }) => {
   await capture('compose-forward');
 });
 
+scene('partial quote', async ({ page, app, capture }) => {
+  await page.route('**/mail/message?*', (route) => route.abort());
+  const [[messageId] = []] = await app.queryDatabase(
+    'SELECT id FROM messages WHERE id NOT IN (SELECT message_id FROM message_bodies)',
+  );
+  await app.navigate(`/compose?mode=reply&messageId=${messageId}`);
+  await page.getByText('only its start is quoted').waitFor();
+  await capture('compose-partial-quote');
+});
+
 scene('new message', async ({ composer, list, capture }) => {
   await composer.open();
   await capture('compose-new');
@@ -56,7 +66,12 @@ scene('new message', async ({ composer, list, capture }) => {
 
 scene('outbox', async ({ page, app, composer, capture }) => {
   const errors = [
-    { code: 'recipients_refused', message: '550', refusedRecipients: ['jonas@harbour.test'] },
+    {
+      code: 'recipients_refused',
+      message: '550 5.1.1 User unknown',
+      host: 'smtp.harbor.test',
+      refusedRecipients: ['jonas@harbour.test'],
+    },
     { code: 'send_outcome_unknown', message: 'No reply to DATA' },
   ];
   await page.route('**/mail/send', (route) =>

@@ -26,7 +26,7 @@ export function DraftList({ accountId }: { accountId: string | null }): ReactEle
             key={draft.id}
             aria-label={`Draft. ${recipients}. ${subject}`}
             pressedScale={0.98}
-            onPress={() => router.push({ pathname: '/compose', params: { draftId: draft.id } })}
+            onPress={() => router.navigate({ pathname: '/compose', params: { draftId: draft.id } })}
             style={styles.row}
           >
             <DraftPreview draft={draft} />

@@ -38,8 +38,9 @@ export function useOpenDraftThread(): (threadId: string) => void {
       async function openDraftThread(): Promise<void> {
         const detail = await getThreadDetail(db, threadId);
         const draft = detail?.messages.filter((message) => message.isDraft).at(-1);
-        if (draft)
-          router.push({ pathname: '/compose', params: { serverDraftMessageId: draft.id } });
+        if (!draft) return;
+        // After a double tap, push would leave a second editor, from which it could be sent again.
+        router.navigate({ pathname: '/compose', params: { serverDraftMessageId: draft.id } });
       }
       runInBackground(openDraftThread());
     },

@@ -7,17 +7,18 @@ import { Text } from '@/components/Text';
 import { Input } from '@/components/TextField';
 import type { Draft } from '@/db/schema/drafts';
 import { RECIPIENT_FIELDS, type RecipientField } from '@/lib/compose/types';
-import { fontFamilies, maxFontScale, spacing, typography, useTheme } from '@/theme';
+import { fontFamilies, maxFontScale, MIN_TOUCH_SIZE, spacing, typography, useTheme } from '@/theme';
 
 import { AttachmentGrid } from './AttachmentGrid';
 import { AttachmentNotice } from './AttachmentNotice';
 import { FIELD_HEIGHT, FieldRow } from './FieldRow';
 import { FromField } from './FromField';
+import { PartialQuoteNotice } from './PartialQuoteNotice';
 import { QuotedText } from './QuotedText';
 import { RecipientInput } from './RecipientInput';
 import type { ComposeForm } from './useComposeForm';
 import type { DraftAttachments } from './useDraftAttachments';
-import { commitTypedText } from './useRecipientEditor';
+import { commitTypedText, RECIPIENT_LABELS } from './useRecipientEditor';
 
 const MAX_SUBJECT_LENGTH = 998;
 
@@ -63,14 +64,17 @@ export function ComposeFields({
     onActiveFieldChange(field);
   }
 
-  const copyButton = visibleFields.length < RECIPIENT_FIELDS.length && (
+  const hiddenLabels = RECIPIENT_FIELDS.filter((field) => !visibleFields.includes(field)).map(
+    (field) => RECIPIENT_LABELS[field],
+  );
+  const copyButton = hiddenLabels.length > 0 && (
     <SpringPressable
-      aria-label="Show Cc and Bcc"
+      aria-label={`Show ${hiddenLabels.join(' and ')}`}
       onPress={() => setIsCopyRequested(true)}
       style={styles.copyButton}
     >
       <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={maxFontScale.control}>
-        Cc/Bcc
+        {hiddenLabels.join('/')}
       </Text>
     </SpringPressable>
   );
@@ -153,6 +157,7 @@ export function ComposeFields({
           onRemove={() => form.setFieldValue('quote', null)}
         />
       )}
+      {quote?.isPartial && <PartialQuoteNotice form={form} messageId={draft.replyToMessageId} />}
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -164,7 +169,13 @@ export function ComposeFields({
 }
 
 const styles = StyleSheet.create({
-  copyButton: { height: FIELD_HEIGHT, justifyContent: 'center', paddingLeft: spacing.sm },
+  copyButton: {
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    height: FIELD_HEIGHT,
+    justifyContent: 'center',
+    paddingLeft: spacing.sm,
+  },
   subject: {
     flex: 1,
     minWidth: 0,

@@ -52,10 +52,11 @@ export function ComposeToolbar({
         <Button
           label="Send & Archive"
           variant="secondary"
+          size={isSendLabelHidden ? 'small' : 'regular'}
           icon={isCompact ? undefined : Archive}
           disabled={isBusy}
           onPress={() => onSend({ shouldArchive: true })}
-          style={styles.fill}
+          style={[styles.fill, styles.archiveButton]}
         />
       ) : (
         <View style={styles.fill} />
@@ -81,5 +82,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },
-  fill: { flex: 1, paddingHorizontal: spacing.sm },
+  fill: { flex: 1 },
+  archiveButton: { minHeight: BUTTON_SIZE, paddingHorizontal: spacing.xs },
 });

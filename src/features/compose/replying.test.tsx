@@ -65,14 +65,42 @@ describe('a reply', () => {
     expect(harness.deliveries).toMatchObject([{ bodyText: 'Sam' }]);
   });
 
-  it('opens without a connection and quotes the snippet', async () => {
+  async function renderReplyWithoutBody() {
     const { harness, messageId } = await createHarness([original]);
     harness.gateway.failNext('GET /mail/message', 'lostRequest');
     await renderScreen(harness, '/compose', { mode: 'reply', messageId });
+    return harness;
+  }
 
-    await pressControl(harness, 'Quoted text');
+  it('warns when the original does not download', async () => {
+    await renderReplyWithoutBody();
 
-    expect(screen.getByText(/wrote:\sNoon\?/)).toBeOnTheScreen();
+    expect(screen.getByText(/only its start is quoted/)).toBeOnTheScreen();
+  });
+
+  it('marks a quoted snippet as shortened for the recipient', async () => {
+    const harness = await renderReplyWithoutBody();
+
+    await pressControl(harness, 'Send');
+    await advanceClock(harness, UNDO_SEND_WINDOW_MS);
+
+    expect(harness.deliveries[0]?.bodyText).toMatch(/> Noon\? \[…\]$/);
+  });
+
+  it('quotes the whole original after a second download', async () => {
+    const harness = await renderReplyWithoutBody();
+
+    await pressControl(harness, 'Try again');
+    await pressControl(harness, 'Send');
+    await advanceClock(harness, UNDO_SEND_WINDOW_MS);
+
+    expect(harness.deliveries[0]?.bodyText).toMatch(/wrote:\n> [^…]+$/);
+  });
+
+  it('offers only Bcc when Cc is shown', async () => {
+    await renderReply('replyAll');
+
+    expect(screen.getByRole('button', { name: 'Show Bcc' })).toBeOnTheScreen();
   });
 
   it('asks where to archive before queueing, if the account has no Archive', async () => {

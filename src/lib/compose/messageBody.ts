@@ -5,7 +5,7 @@ import type { Address } from '../mailTypes';
 import { formatRecipient } from './recipients';
 import type { DraftContent, Quote } from './types';
 
-export interface QuotableMessage {
+interface QuotableMessage {
   sender: Address;
   to: Address[];
   cc: Address[];
@@ -34,7 +34,9 @@ function joinParagraphs(paragraphs: string[]): string {
     .join('\n\n');
 }
 
-export function buildReplyQuote(original: QuotableMessage): Quote {
+export function buildReplyQuote(
+  original: Pick<QuotableMessage, 'sender' | 'date' | 'bodyText'>,
+): Quote {
   const attribution = `On ${formatQuoteDate(original.date)}, ${formatRecipient(original.sender)} wrote:`;
   const quotedLines = (original.bodyText ?? '')
     .trimEnd()

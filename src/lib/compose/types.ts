@@ -32,6 +32,8 @@ export interface Quote {
   text: string;
   html: string | null;
   hasRemoteContent: boolean;
+  /** True if `text` quotes only the snippet, because the body could not be downloaded. */
+  isPartial?: boolean;
 }
 
 export type ComposeMode = 'new' | 'reply' | 'replyAll' | 'forward';

@@ -7,11 +7,7 @@ import type { Message } from '@/db/schema/messages';
 import { getAttachmentName } from '@/lib/attachmentNames';
 import { selectIdentity, selectReplyIdentity } from '@/lib/compose/identities';
 import type { MailtoFields } from '@/lib/compose/mailto';
-import {
-  buildForwardQuote,
-  buildReplyQuote,
-  type QuotableMessage,
-} from '@/lib/compose/messageBody';
+import { buildForwardQuote, buildReplyQuote } from '@/lib/compose/messageBody';
 import {
   getForwardSubject,
   getReplyRecipients,
@@ -19,7 +15,7 @@ import {
   getThreadingHeaders,
   type ReplyRecipients,
 } from '@/lib/compose/reply';
-import type { DraftAttachment, Identity } from '@/lib/compose/types';
+import type { DraftAttachment, Identity, Quote } from '@/lib/compose/types';
 import type { Address } from '@/lib/mailTypes';
 
 import type { MailContext } from '../context';
@@ -27,8 +23,6 @@ import { loadMessageBody } from '../reading/loadMessageBody';
 import { EDITING_FIELDS } from './draftCommands';
 
 // The functions here build a draft and store nothing: its row appears with the first edit.
-
-type BodyFields = Pick<QuotableMessage, 'bodyText' | 'bodyHtml' | 'hasRemoteContent'>;
 
 function addSender(message: Message): Message & { sender: Address } {
   return { ...message, sender: { name: message.senderName, email: message.senderEmail } };
@@ -86,12 +80,14 @@ async function listSourceAttachments(
 }
 
 /** A reply also works offline: if the body cannot be downloaded, it quotes the snippet. */
-async function loadReplyBody(context: MailContext, message: Message): Promise<BodyFields> {
+export async function loadReplyQuote(context: MailContext, message: Message): Promise<Quote> {
+  const original = addSender(message);
   try {
-    return await loadMessageBody(context, message.id);
+    return buildReplyQuote({ ...original, ...(await loadMessageBody(context, message.id)) });
   } catch (error) {
     if (!(error instanceof GatewayError)) throw error;
-    return { bodyText: message.snippet, bodyHtml: null, hasRemoteContent: false };
+    const quote = buildReplyQuote({ ...original, bodyText: `${message.snippet} […]` });
+    return { ...quote, isPartial: true };
   }
 }
 
@@ -120,14 +116,13 @@ export async function createReplyDraft(
   message: Message,
   mode: 'reply' | 'replyAll',
 ): Promise<Draft> {
-  const body = await loadReplyBody(context, message);
   return {
     ...(await createDraftFor(context, message)),
     ...(await loadReplyRecipients(context, message))[mode],
     ...getThreadingHeaders(message),
     mode,
     subject: getReplySubject(message.subject),
-    quote: buildReplyQuote({ ...addSender(message), ...body }),
+    quote: await loadReplyQuote(context, message),
     replyToMessageId: message.id,
   };
 }
