@@ -20,6 +20,11 @@ scene('custom servers', async ({ page, capture }) => {
   await fillIdentity(page, 'sam@rivera.test');
   await page.getByText('imap.rivera.test').waitFor();
   await capture('add-account-custom');
+  await page.getByLabel('Password', { exact: true }).fill('incorrect');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await page.getByText('Are these your servers?').waitFor();
+  await capture('add-account-confirm-servers');
+  await page.getByRole('button', { name: 'Edit servers' }).click();
   await page.getByRole('button', { name: /^Incoming security/ }).click();
   await page.getByRole('combobox').selectOption('NONE');
   await capture('add-account-security');

@@ -56,6 +56,7 @@ test.describe('adding an account', { tag: '@accounts' }, () => {
     await expect(page.getByLabel('Incoming server')).toHaveValue('imap.rivera.test');
 
     await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+    await page.getByRole('button', { name: 'Continue' }).click();
 
     await expect(page.getByText('Found you')).toBeVisible();
   });
@@ -67,6 +68,19 @@ test.describe('adding an account', { tag: '@accounts' }, () => {
     await submitCustomAccount(page, user);
 
     await expect(page.getByText('You’ve already added this account.')).toBeVisible();
+  });
+
+  test('scrolls to an invalid field', async ({ page, app: _app, user }) => {
+    await openAddAccountForm(page, /^Other IMAP/);
+    await fillIdentity(page, user.email);
+    await page.getByLabel('Incoming server').fill('imap.braid.test');
+    await page.getByLabel('Outgoing server').fill('smtp.braid.test');
+    await page.getByLabel('Outgoing port').fill('0');
+    await page.getByLabel('Password', { exact: true }).fill(user.password);
+
+    await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+    await expect(page.getByLabel('Outgoing port')).toBeInViewport();
   });
 
   test('asks before typed input is discarded', async ({ page, app: _app }) => {

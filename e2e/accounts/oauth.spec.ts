@@ -36,6 +36,20 @@ test.describe('an OAuth account', { tag: '@accounts' }, () => {
     expect(await app.countRows('accounts')).toBe(0);
   });
 
+  test('is refused when the user signs in as another address', async ({ page, app, user }) => {
+    await openAddAccountForm(page, /^Dovecot/);
+    await fillIdentity(page, user.email);
+    const popupPromise = page.waitForEvent('popup');
+    await page.getByRole('button', { name: /^Sign in with/ }).click();
+    const popup = await popupPromise;
+
+    await popup.getByLabel('Email').fill('other@braid.test');
+    await popup.getByRole('button', { name: 'Allow' }).click();
+
+    await expect(page.getByText('You signed in as other@braid.test')).toBeVisible();
+    expect(await app.countRows('accounts')).toBe(0);
+  });
+
   test('sends its queued actions after a new sign-in', async ({ page, app, gateway, touch }) => {
     const fixtureUser = await gateway.createFixtureUser('labels');
     await fixtureUser.addMessage({ subject: 'Budget' });

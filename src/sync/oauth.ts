@@ -18,9 +18,17 @@ export interface OAuthGrant {
   accessTokenExpiresAt: number;
 }
 
-export interface OAuthCredential {
+interface OAuthCredential {
   secret: string;
   oauth: OAuthGrant;
+}
+
+/** The user signed in on the provider's page as someone other than the account's user. */
+export class OAuthIdentityMismatchError extends Error {
+  constructor(readonly signedInEmail: string) {
+    super("The ID token's email claim differs from the account's username.");
+    this.name = 'OAuthIdentityMismatchError';
+  }
 }
 
 function toCredential(
@@ -38,11 +46,11 @@ function toCredential(
   };
 }
 
-/** Shows the provider's sign-in page. Returns null if the user cancels. */
+/** Shows the provider's sign-in page for `username`. Returns null if the user cancels. */
 export async function signInWithOAuth(
   context: MailContext,
   config: OAuthConfig,
-  loginHint: string,
+  username: string,
 ): Promise<OAuthCredential | null> {
   const { serverId, clientId } = config;
   if (clientId === null) {
@@ -57,7 +65,7 @@ export async function signInWithOAuth(
     clientId,
     redirectUri,
     scopes: config.scopes,
-    extraParameters: { ...config.authorizationParams, login_hint: loginHint },
+    extraParameters: { ...config.authorizationParams, login_hint: username },
   });
   if (!authorization) return null;
 
@@ -66,6 +74,10 @@ export async function signInWithOAuth(
     redirectUri,
     ...authorization,
   });
+  // A server may select the mailbox by the token alone, which would sync another person's mail.
+  if (tokens.email && tokens.email.toLowerCase() !== username.toLowerCase()) {
+    throw new OAuthIdentityMismatchError(tokens.email);
+  }
   return toCredential(context, serverId, tokens);
 }
 

@@ -1,35 +1,42 @@
-import { router, useNavigation } from 'expo-router';
-import { Info } from 'lucide-react-native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { TextInput } from 'react-native';
+import { useNavigation } from 'expo-router';
+import { CloudOff, Info } from 'lucide-react-native';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
+import { removeDuplicates } from '@/lib/collections';
 
 import { AccountFormLayout } from '../form/AccountFormLayout';
-import { getEmailDomain } from '../form/accountValues';
-import { LoginSteps } from '../form/LoginSteps';
-import { getSignInName, getUsableOAuthConfig } from '../form/oauthSignIn';
+import {
+  describeMissingOAuthClient,
+  getSignInName,
+  getUsableOAuthConfig,
+} from '../form/oauthSignIn';
 import { PasswordField } from '../form/PasswordField';
 import { ServerSettingsFields } from '../form/ServerSettingsFields';
 import { useDiscardConfirmation } from '../form/useDiscardConfirmation';
 import type { AccountKind } from './accountKind';
+import { OAuthUnavailableScreen } from './OAuthUnavailableScreen';
 import { ServerDisclosure } from './ServerDisclosure';
 import { useAddAccount, type AddAccountController } from './useAddAccount';
 
-function summarizeServers({ form, isDiscovering }: AddAccountController): string {
-  const { incoming, outgoing, email } = form.values;
-  const hosts = [...new Set([incoming.host, outgoing.host].filter(Boolean))];
-  if (hosts.length > 0) return hosts.join(' · ');
-  if (isDiscovering) return 'Looking for your servers…';
-  return getEmailDomain(email)
-    ? 'None found. Your provider’s help pages list them.'
-    : 'Braid looks them up from your address.';
+const DISCOVERY_SUMMARIES = {
+  idle: 'Braid looks them up from your address.',
+  loading: 'Looking for your servers…',
+  failed: 'You can enter them yourself.',
+  done: 'None found. Your provider’s help pages list them.',
+};
+
+function summarizeServers({ form, discovery }: AddAccountController): string {
+  const hosts = [form.values.incoming.host, form.values.outgoing.host].filter(Boolean);
+  return removeDuplicates(hosts).join(' · ') || DISCOVERY_SUMMARIES[discovery.status];
 }
 
-function getSubmitLabel({ signInMethod, provider }: AddAccountController): string | null {
+function getSubmitLabel(controller: AddAccountController): string | null {
+  const { signInMethod, provider, isAwaitingServers } = controller;
   if (signInMethod === 'unavailable') return null;
+  if (isAwaitingServers) return 'Finding servers…';
   return signInMethod === 'oauth' && provider
     ? `Sign in with ${getSignInName(provider)}`
     : 'Sign in';
@@ -37,10 +44,9 @@ function getSubmitLabel({ signInMethod, provider }: AddAccountController): strin
 
 export function AddAccountForm({ kind }: { kind: AccountKind }): ReactElement {
   const controller = useAddAccount(kind);
-  const { form, provider, signInMethod, loginState, isAdded } = controller;
+  const { form, provider, signInMethod, loginState, discovery, isAwaitingServers, isAdded } =
+    controller;
   const navigation = useNavigation();
-  const emailRef = useRef<TextInput>(null);
-  const passwordRef = useRef<TextInput>(null);
   const [isExpanded, setIsExpanded] = useState(kind.provider === null);
 
   const hasServerProblem =
@@ -53,15 +59,40 @@ export function AddAccountForm({ kind }: { kind: AccountKind }): ReactElement {
     if (isAdded) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: 'index' }] } });
   }, [isAdded, navigation]);
 
+  if (kind.provider && signInMethod === 'unavailable') {
+    return <OAuthUnavailableScreen provider={kind.provider} />;
+  }
+
+  const serverSettings = (
+    <>
+      {discovery.status === 'failed' && form.values.incoming.host === '' && (
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          message="Can’t look up your servers right now."
+          action={{ label: 'Retry', onPress: discovery.retry }}
+        />
+      )}
+      <ServerDisclosure
+        summary={summarizeServers(controller)}
+        isExpanded={isExpanded}
+        onToggle={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && <ServerSettingsFields form={form} protocol={kind.protocol} />}
+    </>
+  );
+
   return (
     <AccountFormLayout
       title={`Add ${kind.provider?.name ?? kind.protocol}`}
-      form={form}
       loginState={loginState}
       submitLabel={getSubmitLabel(controller)}
-      onBack={router.back}
+      isBusy={form.isSubmitting || isAwaitingServers}
+      onSubmit={form.submit}
+      serverSettings={serverSettings}
     >
       <TextField
+        ref={form.registerField('displayName')}
         label="Your name"
         value={form.values.displayName}
         error={form.errors.displayName}
@@ -72,10 +103,10 @@ export function AddAccountForm({ kind }: { kind: AccountKind }): ReactElement {
         returnKeyType="next"
         submitBehavior="submit"
         onChangeText={(displayName) => form.setValue('displayName', displayName)}
-        onSubmitEditing={() => emailRef.current?.focus()}
+        onSubmitEditing={() => form.focusField('email')}
       />
       <TextField
-        ref={emailRef}
+        ref={form.registerField('email')}
         label="Email"
         value={form.values.email}
         error={form.errors.email}
@@ -84,42 +115,31 @@ export function AddAccountForm({ kind }: { kind: AccountKind }): ReactElement {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="next"
+        returnKeyType={signInMethod === 'oauth' ? 'go' : 'next'}
         onChangeText={(email) => form.setValue('email', email)}
-        onSubmitEditing={() => passwordRef.current?.focus()}
+        onSubmitEditing={signInMethod === 'oauth' ? form.submit : () => form.focusField('password')}
       />
       {signInMethod === 'password' && (
         <PasswordField
-          ref={passwordRef}
           form={form}
           provider={provider}
           isRejected={loginState?.failure?.cause === 'credential'}
         />
       )}
       {signInMethod === 'unavailable' && provider && (
-        <Banner
-          tone="warning"
-          icon={Info}
-          message={`${provider.name} only works through ${getSignInName(provider)} sign-in, which this copy of Braid isn’t set up for. Ask whoever runs it to add a ${getSignInName(provider)} client ID.`}
-        />
+        <Banner tone="warning" icon={Info} message={describeMissingOAuthClient(provider)} />
       )}
-      {loginState && <LoginSteps state={loginState} />}
-      <ServerDisclosure
-        summary={summarizeServers(controller)}
-        isExpanded={isExpanded}
-        onToggle={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded && <ServerSettingsFields form={form} protocol={kind.protocol} />}
       {provider?.passwordKind && getUsableOAuthConfig(provider) && (
         <Button
           variant="secondary"
           size="small"
           label={
             signInMethod === 'oauth'
-              ? 'Use an app password instead'
+              ? `Use ${provider.passwordKind === 'APP_PASSWORD' ? 'an app' : 'a'} password instead`
               : `Use ${getSignInName(provider)} sign-in instead`
           }
-          onPress={() => controller.setPrefersPassword(signInMethod === 'oauth')}
+          disabled={form.isSubmitting}
+          onPress={controller.toggleSignInMethod}
         />
       )}
     </AccountFormLayout>

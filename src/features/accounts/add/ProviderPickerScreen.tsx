@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { CloudOff, Download, Server } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { ListRow } from '@/components/ListRow';
@@ -11,6 +11,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useProviders } from '@/hooks/useProviders';
 import { radius, spacing, useTheme, type Hue } from '@/theme';
 
@@ -18,6 +19,8 @@ import { OTHER_IMAP_ID, OTHER_POP_ID } from './accountKind';
 
 const TILE_HUES: Hue[] = ['red', 'green', 'blue', 'orange', 'teal', 'purple', 'yellow', 'pink'];
 const TILE_HEIGHT = 60;
+/** In points at the default text size. A narrower window cannot fit "Workspace" in half a row. */
+const MIN_TWO_COLUMN_WIDTH = 350;
 const SKELETON_ROW_COUNT = 5;
 
 function openForm(kindId: string): void {
@@ -26,12 +29,14 @@ function openForm(kindId: string): void {
 
 function ProviderTile({ id, name, hue }: { id: string; name: string; hue: Hue }): ReactElement {
   const { colors, tints } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '45%';
   return (
     <SpringPressable
       aria-label={name}
       pressedScale={0.96}
       onPress={() => openForm(id)}
-      style={[styles.tile, { backgroundColor: colors.surface }]}
+      style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}
     >
       <View style={[styles.monogram, { backgroundColor: tints[hue].fill }]}>
         <Text variant="heading" allowFontScaling={false} style={{ color: tints[hue].ink }}>
@@ -48,7 +53,7 @@ function ProviderTile({ id, name, hue }: { id: string; name: string; hue: Hue })
 function ProviderGrid(): ReactElement {
   const { data: providers, isError, isFetching, refetch } = useProviders();
 
-  if (isError && !isFetching) {
+  if (!providers && isError && !isFetching) {
     return (
       <Banner
         tone="warning"
@@ -79,9 +84,10 @@ function ProviderGrid(): ReactElement {
 }
 
 export function ProviderPickerScreen(): ReactElement {
+  const goBack = useGoBack();
   return (
     <Screen>
-      <ScreenHeader title="Add account" onBack={router.back} />
+      <ScreenHeader title="Add account" onBack={goBack} />
       <ScreenScrollView>
         <View style={styles.section}>
           <SectionLabel>Where’s your mail?</SectionLabel>
@@ -114,7 +120,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flexBasis: '45%',
     flexGrow: 1,
     minHeight: TILE_HEIGHT,
     flexDirection: 'row',

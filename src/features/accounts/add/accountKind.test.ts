@@ -22,6 +22,7 @@ it('uses the local part as the username when autoconfig says so', () => {
     imap,
     smtp,
     pop: null,
+    providerId: null,
     usernameFormat: 'LOCAL_PART',
   } as const;
 

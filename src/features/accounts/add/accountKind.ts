@@ -2,7 +2,7 @@ import type { Discovery, ProviderInfo } from '@/api/providers';
 import type { Account } from '@/db/schema/accounts';
 
 import type { AccountValues } from '../form/accountValues';
-import { toServerInput } from '../form/serverInput';
+import { isRelatedHost, normalizeServerInput, toServerInput } from '../form/serverInput';
 
 /** What the user chose in the picker. `provider` is null for "Other IMAP" and "Other POP". */
 export interface AccountKind {
@@ -30,6 +30,17 @@ export function resolveProvider(kind: AccountKind, discovery?: Discovery): Provi
     kind.provider.oauth && kind.provider.oauth.serverId === discoveredProvider?.oauth?.serverId;
   const isVariant = discoveredProvider?.name === kind.provider.name || sharesOAuthServer;
   return isVariant ? discoveredProvider : kind.provider;
+}
+
+export function listProviderHosts({ imap, pop, smtp }: ProviderInfo): string[] {
+  return [imap, pop, smtp].flatMap((server) => server?.host ?? []);
+}
+
+/** False once the user has entered a host outside the provider's domains. */
+export function usesProviderHosts(provider: ProviderInfo, values: ServerValues): boolean {
+  return [values.incoming, values.outgoing]
+    .map((server) => normalizeServerInput('IMAP', server).host)
+    .every((host) => host === '' || isRelatedHost(host, listProviderHosts(provider)));
 }
 
 export function suggestServerValues(

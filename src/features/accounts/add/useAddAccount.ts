@@ -1,11 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { evaluate } from '@tanstack/react-form';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { ProviderInfo } from '@/api/providers';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useMailContext } from '@/hooks/useMailContext';
-import { useDiscovery } from '@/hooks/useProviders';
 import { addAccount } from '@/sync/accounts';
-import type { Credential } from '@/sync/credentials';
 import { signInWithOAuth } from '@/sync/oauth';
 
 import {
@@ -13,13 +13,23 @@ import {
   normalizeEmail,
   toServerSettings,
   type AccountValues,
+  type InputRules,
 } from '../form/accountValues';
 import { getUsableOAuthConfig } from '../form/oauthSignIn';
 import { useAccountForm, type AccountForm } from '../form/useAccountForm';
 import { useLoginTest, type LoginTestState } from '../form/useLoginTest';
-import { resolveProvider, suggestServerValues, type AccountKind } from './accountKind';
+import {
+  listProviderHosts,
+  resolveProvider,
+  suggestServerValues,
+  usesProviderHosts,
+  type AccountKind,
+  type ServerValues,
+} from './accountKind';
+import { useHostConfirmation } from './useHostConfirmation';
+import { useServerDiscovery, type ServerDiscovery } from './useServerDiscovery';
 
-const DISCOVERY_DELAY_MS = 400;
+const SERVER_NAMES = ['incoming', 'outgoing'] as const;
 
 export interface AddAccountController {
   form: AccountForm;
@@ -27,18 +37,20 @@ export interface AddAccountController {
   /** "unavailable": the provider accepts only OAuth, and the gateway has no client id for it. */
   signInMethod: 'oauth' | 'password' | 'unavailable';
   loginState: LoginTestState | null;
-  isDiscovering: boolean;
+  discovery: ServerDiscovery;
+  /** A host is empty and discovery may still fill it, so the form cannot be submitted yet. */
+  isAwaitingServers: boolean;
   isAdded: boolean;
-  setPrefersPassword(prefersPassword: boolean): void;
+  toggleSignInMethod(): void;
 }
 
 export function useAddAccount(kind: AccountKind): AddAccountController {
   const context = useMailContext();
   const accounts = useAccounts().data ?? [];
   const loginTest = useLoginTest();
-  const [domain, setDomain] = useState<string | null>(null);
+  const confirmHosts = useHostConfirmation();
+  const [email, setEmail] = useState('');
   const [prefersPassword, setPrefersPassword] = useState(false);
-  const [hasEditedServers, setHasEditedServers] = useState(false);
   const [addedAccountId, setAddedAccountId] = useState<string | null>(null);
   const [defaultValues] = useState<AccountValues>({
     displayName: accounts[0]?.displayName ?? '',
@@ -46,80 +58,94 @@ export function useAddAccount(kind: AccountKind): AddAccountController {
     password: '',
     ...suggestServerValues(kind, ''),
   });
+  const appliedSuggestion = useRef<ServerValues>(defaultValues);
+  const discovery = useServerDiscovery(getEmailDomain(email));
+  const suggestion = suggestServerValues(kind, email, discovery.result);
 
-  const discovery = useDiscovery(domain);
-  // Servers that the user typed for "Other" are not the discovered provider's.
-  const provider = resolveProvider(kind, hasEditedServers ? undefined : discovery.data);
-  const oauthConfig = prefersPassword ? null : getUsableOAuthConfig(provider);
-  const passwordMethod = provider?.passwordKind === null ? 'unavailable' : 'password';
+  /** A discovered provider applies only while the form holds its hosts. */
+  function getSignIn(values: AccountValues) {
+    const candidate = resolveProvider(kind, discovery.result);
+    const hasProviderHosts = candidate !== null && usesProviderHosts(candidate, values);
+    const provider = kind.provider || hasProviderHosts ? candidate : null;
+    const oauthConfig =
+      prefersPassword && provider?.passwordKind ? null : getUsableOAuthConfig(provider);
+    return { provider, oauthConfig, providerId: hasProviderHosts ? candidate.id : null };
+  }
 
-  async function getCredential({ email, password }: AccountValues): Promise<Credential | null> {
-    return oauthConfig ? signInWithOAuth(context, oauthConfig, email) : { secret: password };
+  function getRules(values: AccountValues): InputRules {
+    const { provider, oauthConfig } = getSignIn(values);
+    return {
+      protocol: kind.protocol,
+      isAppPassword: provider?.passwordKind === 'APP_PASSWORD',
+      missingPasswordMessage: oauthConfig ? null : 'Enter your password.',
+      oauthHosts: provider && oauthConfig ? listProviderHosts(provider) : null,
+      existingEmails: accounts
+        .filter(({ id }) => id !== addedAccountId)
+        .map((account) => account.email.toLowerCase()),
+    };
   }
 
   async function testAndAddAccount(values: AccountValues): Promise<void> {
+    const { provider, oauthConfig, providerId } = getSignIn(values);
+    const hosts = SERVER_NAMES.map((name) => values[name].host);
+    // DNS is unauthenticated, and the keyboard may have covered the hosts when they were filled in.
+    const hasDiscoveredHost =
+      !kind.provider && SERVER_NAMES.some((name) => values[name].host === suggestion[name].host);
+    if (!oauthConfig && hasDiscoveredHost && !(await confirmHosts(hosts))) return;
+
     const settings = toServerSettings(values, kind.protocol, oauthConfig ? 'OAUTH' : 'PASSWORD');
     const login = await loginTest.run({
       settings,
       provider,
-      getCredential: () => getCredential(values),
+      getCredential: async () =>
+        oauthConfig
+          ? signInWithOAuth(context, oauthConfig, settings.username)
+          : { secret: values.password },
     });
     if (!login) return;
-    const { capabilities, credential } = login;
-    const { displayName, email } = values;
-    const account = { ...settings, displayName, email, capabilities, providerId: provider?.id };
-    const { id } = await addAccount(context, account, credential);
+    const identity = { displayName: values.displayName, email: values.email };
+    const account = { ...settings, ...identity, capabilities: login.capabilities, providerId };
+    const { id } = await addAccount(context, account, login.credential);
     context.services.system.playHaptic('success');
     setAddedAccountId(id);
   }
 
-  const form = useAccountForm({
-    defaultValues,
-    rules: {
-      protocol: kind.protocol,
-      isAppPassword: provider?.passwordKind === 'APP_PASSWORD',
-      isPasswordRequired: !oauthConfig,
-      existingEmails: accounts
-        .filter(({ id }) => id !== addedAccountId)
-        .map(({ email }) => email.toLowerCase()),
-    },
-    onSubmit: testAndAddAccount,
+  const form = useAccountForm({ defaultValues, getRules, onSubmit: testAndAddAccount });
+
+  // The form's rules depend on discovery, so discovery reads a copy of the form's address.
+  const typedEmail = normalizeEmail(form.values.email);
+  if (typedEmail !== email) setEmail(typedEmail);
+
+  /** Fills each server field that the user has not edited. */
+  const applySuggestion = useEffectEvent(() => {
+    const previous = appliedSuggestion.current;
+    for (const name of SERVER_NAMES) {
+      const isEdited = !evaluate(form.values[name], previous[name]);
+      const fillsEmptyHost = form.values[name].host === '' && suggestion[name].host !== '';
+      if (!isEdited || fillsEmptyHost) form.setValue(name, suggestion[name]);
+    }
+    if (form.values.username === previous.username) form.setValue('username', suggestion.username);
+    appliedSuggestion.current = suggestion;
   });
+  useEffect(() => applySuggestion(), [discovery.result, email]);
 
-  const email = normalizeEmail(form.values.email);
-  const typedDomain = getEmailDomain(email);
-  const { clock } = context.services;
-  useEffect(
-    () => clock.schedule(() => setDomain(typedDomain), DISCOVERY_DELAY_MS),
-    [clock, typedDomain],
-  );
-
-  // Until the typed domain is looked up, no earlier domain's servers may stay in the form.
-  const currentDiscovery = typedDomain === domain ? discovery.data : undefined;
-  const applySuggestedServers = useEffectEvent(() => {
-    if (hasEditedServers) return;
-    const { incoming, outgoing, username } = suggestServerValues(kind, email, currentDiscovery);
-    form.setValue('incoming', incoming);
-    form.setValue('outgoing', outgoing);
-    form.setValue('username', username);
-  });
-  useEffect(() => applySuggestedServers(), [currentDiscovery, email]);
-
-  const setValue: AccountForm['setValue'] = (name, value) => {
-    const isServerField = name === 'incoming' || name === 'outgoing' || name === 'username';
-    const isChanged = JSON.stringify(value) !== JSON.stringify(form.values[name]);
-    if (isServerField && isChanged) setHasEditedServers(true);
-    form.setValue(name, value);
-  };
+  const { provider, oauthConfig } = getSignIn(form.values);
+  const passwordMethod = provider?.passwordKind === null ? 'unavailable' : 'password';
+  const isAwaitingServers =
+    discovery.status === 'loading' && SERVER_NAMES.some((name) => form.values[name].host === '');
 
   return {
-    form: { ...form, setValue },
+    form: isAwaitingServers ? { ...form, submit: () => Keyboard.dismiss() } : form,
     provider,
     signInMethod: oauthConfig ? 'oauth' : passwordMethod,
     loginState: loginTest.state,
-    isDiscovering: typedDomain !== null && (typedDomain !== domain || discovery.isFetching),
+    discovery,
+    isAwaitingServers,
     // The mail list's route exists only once the accounts query holds an account.
     isAdded: accounts.some(({ id }) => id === addedAccountId),
-    setPrefersPassword,
+    toggleSignInMethod() {
+      setPrefersPassword(!prefersPassword);
+      loginTest.reset();
+    },
   };
 }

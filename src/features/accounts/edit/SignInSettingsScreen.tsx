@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { requiresSignIn } from '@/api/errors';
+import type { ProviderInfo } from '@/api/providers';
 import { useToast } from '@/components/overlay/ToastProvider';
 import { Text } from '@/components/Text';
 import type { Account } from '@/db/schema/accounts';
@@ -12,9 +13,9 @@ import { getUsableCredential, type Credential } from '@/sync/credentials';
 import { signInWithOAuth } from '@/sync/oauth';
 
 import { AccountFormLayout } from '../form/AccountFormLayout';
-import { toServerSettings, type AccountValues } from '../form/accountValues';
-import { LoginSteps } from '../form/LoginSteps';
+import { toServerSettings, type AccountValues, type InputRules } from '../form/accountValues';
 import { PasswordField } from '../form/PasswordField';
+import { isRelatedHost, normalizeServerInput } from '../form/serverInput';
 import { ServerSettingsFields } from '../form/ServerSettingsFields';
 import { useAccountForm } from '../form/useAccountForm';
 import { useDiscardConfirmation } from '../form/useDiscardConfirmation';
@@ -39,6 +40,15 @@ function toAccountValues(account: Account): AccountValues {
   };
 }
 
+/** The stored password may go only to the saved hosts, and not newly unencrypted. */
+function canReuseStoredPassword(values: AccountValues, savedValues: AccountValues): boolean {
+  return (['incoming', 'outgoing'] as const).every((name) => {
+    const { host, security } = normalizeServerInput('IMAP', values[name]);
+    const saved = savedValues[name];
+    return host === saved.host && (security !== 'NONE' || saved.security === 'NONE');
+  });
+}
+
 /** Edits the password and the servers. Nothing is saved until both logins succeed. */
 export function SignInSettingsScreen({ account }: { account: Account }): ReactElement {
   const context = useMailContext();
@@ -46,50 +56,63 @@ export function SignInSettingsScreen({ account }: { account: Account }): ReactEl
   const loginTest = useLoginTest();
   const providers = useProviders();
   const [defaultValues] = useState(() => toAccountValues(account));
-  const [needsSignIn] = useState(() => requiresSignIn(account.lastError?.code));
+  const [wasSignedOut] = useState(() => requiresSignIn(account.lastError?.code));
   const [isSaved, setIsSaved] = useState(false);
   const isOAuth = account.authType === 'OAUTH';
-  const provider = providers.data?.find(({ id }) => id === account.providerId) ?? null;
+  const isCredentialRejected = loginTest.state?.failure?.cause === 'credential';
+  const needsSignIn = wasSignedOut || isCredentialRejected;
+  const savedHosts = [account.incomingHost, account.outgoingHost];
 
-  async function getNewCredential(password: string): Promise<Credential | null> {
-    if (!isOAuth) return { secret: password };
+  /** The account's provider no longer applies once the incoming host leaves its domain. */
+  function getProviderId({ incoming }: AccountValues): string | null {
+    const { host } = normalizeServerInput(account.protocol, incoming);
+    return isRelatedHost(host, savedHosts) ? account.providerId : null;
+  }
+
+  function findProvider(values: AccountValues): ProviderInfo | null {
+    return providers.data?.find(({ id }) => id === getProviderId(values)) ?? null;
+  }
+
+  function getRules(values: AccountValues): InputRules {
+    const needsPassword = !isOAuth && !canReuseStoredPassword(values, defaultValues);
+    return {
+      protocol: account.protocol,
+      isAppPassword: findProvider(values)?.passwordKind === 'APP_PASSWORD',
+      missingPasswordMessage: needsPassword ? 'Enter your password for the changed server.' : null,
+      oauthHosts: isOAuth ? savedHosts : null,
+      existingEmails: [],
+    };
+  }
+
+  async function signInAgain(username: string): Promise<Credential | null> {
     const { data } = await providers.refetch({ throwOnError: true });
     const config = data?.find(({ id }) => id === account.providerId)?.oauth;
     if (!config) throw new Error(`The provider ${account.providerId} has no OAuth configuration.`);
-    return signInWithOAuth(context, config, account.email);
+    return signInWithOAuth(context, config, username);
   }
 
   async function testAndSave(values: AccountValues): Promise<void> {
     const settings = toServerSettings(values, account.protocol, account.authType);
-    const keepsCredential = isOAuth ? !needsSignIn : values.password === '';
-    const login = await loginTest.run({
-      settings,
-      provider,
-      getCredential: () =>
-        keepsCredential ? getUsableCredential(context, account) : getNewCredential(values.password),
-    });
+    const keepsCredential = isOAuth
+      ? !needsSignIn && settings.username === account.username
+      : values.password === '';
+
+    async function getCredential(): Promise<Credential | null> {
+      if (keepsCredential) return getUsableCredential(context, account);
+      return isOAuth ? signInAgain(settings.username) : { secret: values.password };
+    }
+
+    const login = await loginTest.run({ settings, provider: findProvider(values), getCredential });
     if (!login) return;
-    const changes = { ...settings, capabilities: login.capabilities };
-    await updateAccount(
-      context,
-      account.id,
-      changes,
-      keepsCredential ? undefined : login.credential,
-    );
+    const { capabilities, credential } = login;
+    const changes = { ...settings, capabilities, providerId: getProviderId(values) };
+    await updateAccount(context, account.id, changes, keepsCredential ? undefined : credential);
     showToast({ message: `${account.shortName} is connected` });
     setIsSaved(true);
   }
 
-  const form = useAccountForm({
-    defaultValues,
-    rules: {
-      protocol: account.protocol,
-      isAppPassword: provider?.passwordKind === 'APP_PASSWORD',
-      isPasswordRequired: false,
-      existingEmails: [],
-    },
-    onSubmit: testAndSave,
-  });
+  const form = useAccountForm({ defaultValues, getRules, onSubmit: testAndSave });
+  const keepsStoredPassword = !needsSignIn && canReuseStoredPassword(form.values, defaultValues);
 
   useDiscardConfirmation(form.isDirty && !isSaved);
   useEffect(() => {
@@ -99,10 +122,11 @@ export function SignInSettingsScreen({ account }: { account: Account }): ReactEl
   return (
     <AccountFormLayout
       title="Sign-in"
-      form={form}
       loginState={loginTest.state}
       submitLabel={isOAuth && needsSignIn ? 'Sign in again' : 'Test and save'}
-      onBack={router.back}
+      isBusy={form.isSubmitting}
+      onSubmit={form.submit}
+      serverSettings={<ServerSettingsFields form={form} protocol={account.protocol} />}
     >
       <Text variant="subhead" color="textSecondary">
         Braid tests both logins for {account.email} before it saves a change.
@@ -110,13 +134,11 @@ export function SignInSettingsScreen({ account }: { account: Account }): ReactEl
       {!isOAuth && (
         <PasswordField
           form={form}
-          provider={provider}
-          placeholder={needsSignIn ? undefined : 'Unchanged'}
-          isRejected={loginTest.state?.failure?.cause === 'credential'}
+          provider={findProvider(form.values)}
+          placeholder={keepsStoredPassword ? 'Unchanged' : undefined}
+          isRejected={isCredentialRejected}
         />
       )}
-      {loginTest.state && <LoginSteps state={loginTest.state} />}
-      <ServerSettingsFields form={form} protocol={account.protocol} />
     </AccountFormLayout>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { ProviderInfo } from '@/api/providers';
 import { SpringPressable } from '@/components/SpringPressable';
@@ -15,14 +15,13 @@ interface PasswordFieldProps {
   provider: ProviderInfo | null;
   isRejected: boolean;
   placeholder?: string;
-  ref?: Ref<TextInput>;
 }
 
 export function PasswordField({
   form,
   provider,
   isRejected,
-  ...props
+  placeholder,
 }: PasswordFieldProps): ReactElement {
   const { system } = useServices();
   const { colors } = useTheme();
@@ -32,7 +31,8 @@ export function PasswordField({
   return (
     <View>
       <TextField
-        {...props}
+        ref={form.registerField('password')}
+        placeholder={placeholder}
         label={isAppPassword ? 'App password' : 'Password'}
         value={form.values.password}
         error={form.errors.password}

@@ -51,7 +51,7 @@ function SecurityPicker({ initialValue, onConfirm }: SecurityPickerProps): React
         />
       )}
       <Button
-        label={security === 'NONE' ? 'Use without encryption' : 'Done'}
+        label={security === 'NONE' ? 'Use it anyway' : 'Done'}
         variant={security === 'NONE' ? 'danger' : 'primary'}
         onPress={() => onConfirm(security)}
       />

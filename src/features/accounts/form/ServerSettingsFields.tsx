@@ -23,6 +23,7 @@ function ServerFields({ form, name, protocol }: ServerFieldsProps): ReactElement
   return (
     <View style={styles.server}>
       <TextField
+        ref={form.registerField(`${name}.host`)}
         label={`${direction} server`}
         value={server.host}
         error={form.errors[`${name}.host`]}
@@ -40,6 +41,7 @@ function ServerFields({ form, name, protocol }: ServerFieldsProps): ReactElement
           onChange={(security) => form.setValue(name, changeSecurity(protocol, server, security))}
         />
         <TextField
+          ref={form.registerField(`${name}.port`)}
           label="Port"
           aria-label={`${direction} port`}
           value={server.port}

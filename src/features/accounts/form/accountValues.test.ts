@@ -17,7 +17,8 @@ const values: AccountValues = {
 const rules: InputRules = {
   protocol: 'IMAP',
   isAppPassword: false,
-  isPasswordRequired: true,
+  missingPasswordMessage: 'Enter your password.',
+  oauthHosts: null,
   existingEmails: [],
 };
 
@@ -56,4 +57,16 @@ it.each(['', '0', '65536', '99x'])('refuses the port %p', (port) => {
   const errors = validateValues({ ...values, incoming: { ...values.incoming, port } }, rules);
 
   expect(Object.keys(errors)).toEqual(['incoming.port']);
+});
+
+it.each([
+  ['smtp2.example.test', []],
+  ['smtp.example.test.other.test', ['outgoing.host']],
+])('with OAuth, reports for the host %p the errors %p', (host, expectedPaths) => {
+  const errors = validateValues(
+    { ...values, outgoing: { ...values.outgoing, host } },
+    { ...rules, oauthHosts: ['imap.example.test'] },
+  );
+
+  expect(Object.keys(errors)).toEqual(expectedPaths);
 });

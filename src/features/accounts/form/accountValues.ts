@@ -1,10 +1,10 @@
-import { object, string, ValidationError } from 'yup';
+import { object, string, ValidationError, type AnyObjectSchema } from 'yup';
 
 import type { Account } from '@/db/schema/accounts';
 import { isValidEmail, parseRecipients } from '@/lib/compose/recipients';
 import type { ServerSettings } from '@/sync/credentials';
 
-import { normalizeServerInput, type ServerInput } from './serverInput';
+import { isRelatedHost, normalizeServerInput, type ServerInput } from './serverInput';
 
 export interface AccountValues {
   displayName: string;
@@ -16,32 +16,53 @@ export interface AccountValues {
   outgoing: ServerInput;
 }
 
-/** Messages by field path, such as "incoming.host". */
-export type FieldErrors = Partial<Record<string, string>>;
+/** The validated fields, in the order of the form. */
+export const FIELD_PATHS = [
+  'displayName',
+  'email',
+  'password',
+  'incoming.host',
+  'incoming.port',
+  'outgoing.host',
+  'outgoing.port',
+] as const;
+
+export type FieldPath = (typeof FIELD_PATHS)[number];
+export type FieldErrors = Partial<Record<FieldPath, string>>;
 
 export interface InputRules {
   protocol: Account['protocol'];
   isAppPassword: boolean;
-  isPasswordRequired: boolean;
+  /** The error for an empty password. Null if the password may be empty. */
+  missingPasswordMessage: string | null;
+  /** With OAuth, the provider's hosts: only their domains may receive the token. */
+  oauthHosts: string[] | null;
   existingEmails: string[];
 }
 
 const MAX_PORT = 65535;
 
-const serverSchema = object({
-  host: string()
-    .required('Enter the server’s name.')
-    .max(253, 'That name is too long.')
-    .matches(/^[\p{L}\p{N}_.:-]+$/u, {
-      message: 'Enter a name like mail.example.com.',
-      excludeEmptyString: true,
-    }),
-  port: string().test(
-    'port',
-    `Use 1 to ${MAX_PORT}.`,
-    (port = '') => /^\d+$/.test(port) && Number(port) >= 1 && Number(port) <= MAX_PORT,
-  ),
-});
+function createServerSchema({ oauthHosts }: InputRules): AnyObjectSchema {
+  return object({
+    host: string()
+      .required('Enter the server’s name.')
+      .max(253, 'That name is too long.')
+      .matches(/^[\p{L}\p{N}_.:-]+$/u, {
+        message: 'Enter a name like mail.example.com.',
+        excludeEmptyString: true,
+      })
+      .test(
+        'oauthHost',
+        'This sign-in only works with your provider’s own servers.',
+        (host) => !host || !oauthHosts || isRelatedHost(host, oauthHosts),
+      ),
+    port: string().test(
+      'port',
+      `Use 1 to ${MAX_PORT}.`,
+      (port = '') => /^\d+$/.test(port) && Number(port) >= 1 && Number(port) <= MAX_PORT,
+    ),
+  });
+}
 
 export function normalizeEmail(text: string): string {
   const [recipient, ...others] = parseRecipients(text);
@@ -72,9 +93,11 @@ export function validateValues(values: AccountValues, rules: InputRules): FieldE
     email: string()
       .test('format', 'Enter an address like you@example.com.', (email = '') => isValidEmail(email))
       .notOneOf(rules.existingEmails, 'You’ve already added this account.'),
-    password: rules.isPasswordRequired ? string().required('Enter your password.') : string(),
-    incoming: serverSchema,
-    outgoing: serverSchema,
+    password: rules.missingPasswordMessage
+      ? string().required(rules.missingPasswordMessage)
+      : string(),
+    incoming: createServerSchema(rules),
+    outgoing: createServerSchema(rules),
   });
   try {
     schema.validateSync(normalizeValues(values, rules), { abortEarly: false });

@@ -1,10 +1,11 @@
-import type { GatewayErrorCode } from '@/api/errors';
+import { GatewayError, type GatewayErrorCode } from '@/api/errors';
 import type { ProviderInfo } from '@/api/providers';
 import type { ServerSettings } from '@/sync/credentials';
+import { OAuthIdentityMismatchError } from '@/sync/oauth';
 
 export type LoginStep = 'incoming' | 'outgoing';
 
-export interface LoginAttempt {
+interface LoginAttempt {
   step: LoginStep;
   settings: ServerSettings;
   provider: ProviderInfo | null;
@@ -17,13 +18,35 @@ export interface LoginFailure {
   cause: 'credential' | 'server' | 'other';
 }
 
+const GATEWAY_MESSAGES: Partial<Record<GatewayErrorCode, string>> = {
+  rate_limited: 'There have been too many tries. Wait a few minutes, then try again.',
+  gateway_unreachable: 'Braid can’t connect. Check your internet connection and try again.',
+  service_unavailable: 'Braid’s service is busy right now. Try again in a moment.',
+  oauth_not_configured: 'This copy of Braid isn’t set up for this sign-in. Ask whoever runs it.',
+};
+
+/** Describes an error of the OAuth sign-in or the keystore, before any mail server is involved. */
+export function describeCredentialFailure(error: unknown, settings: ServerSettings): LoginFailure {
+  if (error instanceof OAuthIdentityMismatchError) {
+    const message = `You signed in as ${error.signedInEmail}. Try again and choose ${settings.username}. If they’re the same account, enter ${error.signedInEmail} as the username in the server settings.`;
+    return { cause: 'credential', message };
+  }
+  const gatewayMessage = error instanceof GatewayError && GATEWAY_MESSAGES[error.code];
+  if (gatewayMessage) return { cause: 'other', message: gatewayMessage };
+  const message =
+    settings.authType === 'OAUTH'
+      ? 'The sign-in didn’t go through. Try signing in again.'
+      : 'Your password isn’t on this phone. Enter it again.';
+  return { cause: 'credential', message };
+}
+
 function describeRejectedLogin(attempt: LoginAttempt, host: string): string {
   const { step, settings, provider } = attempt;
   if (step === 'outgoing') {
     return `${host} didn’t accept this login for sending. Check the server, or ask your provider to turn on SMTP.`;
   }
   if (settings.authType === 'OAUTH') {
-    return `You signed in, but ${host} didn’t let Braid in. Check that you chose ${settings.username} and that ${settings.protocol} is turned on.`;
+    return `You signed in, but ${host} didn’t let Braid in. Check that ${settings.protocol} is turned on for ${settings.username}.`;
   }
   if (attempt.hasOuterWhitespaceInPassword) {
     return 'Your password starts or ends with a space. Remove it if it was pasted by mistake.';
@@ -52,12 +75,6 @@ export function describeLoginFailure(code: GatewayErrorCode, attempt: LoginAttem
     operation_unsupported: `${host} doesn’t take this kind of login. Try another security type, or ask your provider to turn it on.`,
     invalid_request: 'One of these settings isn’t valid. Check the servers and your username.',
   };
-  const otherMessages: Partial<Record<GatewayErrorCode, string>> = {
-    rate_limited: 'There have been too many tries. Wait a few minutes, then try again.',
-    gateway_unreachable: 'Braid can’t connect. Check your internet connection and try again.',
-    service_unavailable: 'Braid’s service is busy right now. Try again in a moment.',
-    oauth_grant_invalid: 'The sign-in didn’t go through. Try signing in again.',
-  };
 
   if (code === 'auth_failed') {
     const cause = step === 'incoming' ? 'credential' : 'server';
@@ -67,6 +84,6 @@ export function describeLoginFailure(code: GatewayErrorCode, attempt: LoginAttem
   if (serverMessage) return { cause: 'server', message: serverMessage };
   return {
     cause: 'other',
-    message: otherMessages[code] ?? `${host} had a problem. Try again in a moment.`,
+    message: GATEWAY_MESSAGES[code] ?? `${host} had a problem. Try again in a moment.`,
   };
 }

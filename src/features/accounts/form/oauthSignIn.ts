@@ -12,3 +12,8 @@ export function getUsableOAuthConfig(provider: ProviderInfo | null): OAuthConfig
 export function getSignInName(provider: ProviderInfo): string {
   return OAUTH_SERVER_NAMES[provider.oauth?.serverId ?? ''] ?? provider.name;
 }
+
+export function describeMissingOAuthClient(provider: ProviderInfo): string {
+  const signInName = getSignInName(provider);
+  return `${provider.name} only works through ${signInName} sign-in, which this copy of Braid isn’t set up for. Ask whoever runs it to add a ${signInName} client ID.`;
+}

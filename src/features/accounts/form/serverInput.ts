@@ -1,3 +1,5 @@
+import { getDomain } from 'tldts';
+
 import type { Schemas } from '@/api/types';
 
 export type Security = Schemas['ServerSettings']['security'];
@@ -54,4 +56,10 @@ export function normalizeServerInput(protocol: ServerProtocol, input: ServerInpu
     return { host, port, security: 'STARTTLS' };
   }
   return { ...input, host, port };
+}
+
+/** True if `host` shares its registrable domain with one of `knownHosts`. */
+export function isRelatedHost(host: string, knownHosts: string[]): boolean {
+  const toDomain = (name: string): string => getDomain(name) ?? name;
+  return knownHosts.map(toDomain).includes(toDomain(host));
 }

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { GatewayError } from '@/api/errors';
 import { requestLoginTest } from '@/api/mail';
@@ -12,7 +13,12 @@ import {
   type ServerSettings,
 } from '@/sync/credentials';
 
-import { describeLoginFailure, type LoginFailure, type LoginStep } from './loginFailure';
+import {
+  describeCredentialFailure,
+  describeLoginFailure,
+  type LoginFailure,
+  type LoginStep,
+} from './loginFailure';
 
 export interface LoginTestState {
   /** The step that is running or, with `failure`, the one that failed. */
@@ -33,6 +39,7 @@ interface LoginTest {
   run(
     options: LoginTestOptions,
   ): Promise<{ credential: Credential; capabilities: Capabilities } | null>;
+  reset(): void;
 }
 
 async function runLoginStep(
@@ -60,6 +67,13 @@ export function useLoginTest(): LoginTest {
     };
   }, []);
 
+  function reportFailure(step: LoginStep, failure: LoginFailure): void {
+    setState({ step, failure });
+    context.services.system.playHaptic('warning');
+    // VoiceOver does not announce a view with the alert role by itself.
+    AccessibilityInfo.announceForAccessibility(failure.message);
+  }
+
   const run: LoginTest['run'] = async ({ settings, provider, getCredential }) => {
     let step: LoginStep = 'incoming';
     let credential: Credential | null = null;
@@ -79,17 +93,19 @@ export function useLoginTest(): LoginTest {
       setState(null);
       return isMounted.current ? { credential, capabilities } : null;
     } catch (error) {
-      if (!(error instanceof GatewayError)) {
+      if (!credential) {
+        reportFailure(step, describeCredentialFailure(error, settings));
+      } else if (error instanceof GatewayError) {
+        const hasOuterWhitespaceInPassword = credential.secret !== credential.secret.trim();
+        const attempt = { step, settings, provider, hasOuterWhitespaceInPassword };
+        reportFailure(step, describeLoginFailure(error.code, attempt));
+      } else {
         setState(null);
         throw error;
       }
-      const hasOuterWhitespaceInPassword = /^\s|\s$/.test(credential?.secret ?? '');
-      const attempt = { step, settings, provider, hasOuterWhitespaceInPassword };
-      setState({ step, failure: describeLoginFailure(error.code, attempt) });
-      context.services.system.playHaptic('warning');
       return null;
     }
   };
 
-  return { state, run };
+  return { state, run, reset: () => setState(null) };
 }
