@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getAccount } from '@/db/accounts';
 import { useAccount } from '@/hooks/useAccounts';
+import { ComposeHarness } from '@/testing/ComposeHarness';
 import type { ServerKind } from '@/testing/FakeMailServer';
 import { createTestHarness } from '@/testing/harness';
 import { renderWithProviders } from '@/testing/render';
@@ -72,4 +73,15 @@ it('warns that deleting a POP account loses local mail', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Delete account' }));
 
   expect(await screen.findByText(/gone for good/)).toBeOnTheScreen();
+});
+
+it('warns that deleting an account loses its unsent mail', async () => {
+  const harness = new ComposeHarness();
+  const { account } = await harness.addAccount();
+  await harness.writeDraft();
+  renderWithProviders(<StoredAccountSettings accountId={account.id} />, { harness });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete account' }));
+
+  expect(await screen.findByText(/1 unsent message will be lost/)).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { AtSign, CloudOff, Inbox, KeyRound, ShieldAlert, Trash2, Zap } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AccountPictureEditor } from '@/components/avatar/AccountPictureEditor';
 import { Banner } from '@/components/Banner';
@@ -8,10 +9,12 @@ import { ListRow, SwitchRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { useToast } from '@/components/overlay/ToastProvider';
 import { Screen, ScreenHeader, ScreenScrollView } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import type { Account } from '@/db/schema/accounts';
 import { useMailContext } from '@/hooks/useMailContext';
 import { getAccountProblem } from '@/lib/accountProblems';
-import { updateAccount } from '@/sync/accounts';
+import { updateAccount, type AccountChanges } from '@/sync/accounts';
+import { spacing } from '@/theme';
 
 import { AutosaveTextField } from './AutosaveTextField';
 import { ColorPicker } from './ColorPicker';
@@ -46,7 +49,7 @@ export function AccountSettingsScreen({ account }: { account: Account }): ReactE
   const confirmDeletion = useDeleteAccount(account);
   const accountId = account.id;
 
-  function saveChanges(changes: Parameters<typeof updateAccount>[2]): void {
+  function saveChanges(changes: AccountChanges): void {
     updateAccount(context, accountId, changes).catch(() =>
       showToast({ message: 'Couldn’t save that change. Try again.', isError: true }),
     );
@@ -57,7 +60,12 @@ export function AccountSettingsScreen({ account }: { account: Account }): ReactE
       <ScreenHeader title={account.shortName} onBack={router.back} />
       <ScreenScrollView>
         <ConnectionProblem account={account} />
-        <AccountPictureEditor account={account} />
+        <View style={styles.identity}>
+          <AccountPictureEditor account={account} />
+          <Text variant="subhead" color="textSecondary" align="center" selectable>
+            {account.email}
+          </Text>
+        </View>
         <AutosaveTextField
           label="Short name"
           savedValue={account.shortName}
@@ -136,3 +144,7 @@ export function AccountSettingsScreen({ account }: { account: Account }): ReactE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  identity: { gap: spacing.sm },
+});

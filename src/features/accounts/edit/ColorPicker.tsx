@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AccountDot } from '@/components/AccountDot';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SpringPressable } from '@/components/SpringPressable';
 import { accountColors, MIN_TOUCH_SIZE, radius, spacing } from '@/theme';
@@ -23,9 +22,13 @@ export function ColorPicker({ colorIndex, onChange }: ColorPickerProps): ReactEl
             aria-label={name}
             aria-checked={index === colorIndex}
             onPress={() => onChange(index)}
-            style={[styles.swatch, { borderColor: index === colorIndex ? value : 'transparent' }]}
+            style={styles.swatch}
           >
-            <AccountDot color={value} size={32} />
+            <View
+              style={[styles.ring, { borderColor: index === colorIndex ? value : 'transparent' }]}
+            >
+              <View style={[styles.dot, { backgroundColor: value }]} />
+            </View>
           </SpringPressable>
         ))}
       </View>
@@ -35,13 +38,8 @@ export function ColorPicker({ colorIndex, onChange }: ColorPickerProps): ReactEl
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap' },
-  swatch: {
-    width: MIN_TOUCH_SIZE,
-    height: MIN_TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2.5,
-    borderRadius: radius.full,
-  },
+  swatches: { flexDirection: 'row' },
+  swatch: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  ring: { aspectRatio: 1, padding: 3, borderWidth: 2.5, borderRadius: radius.full },
+  dot: { flex: 1, borderRadius: radius.full },
 });

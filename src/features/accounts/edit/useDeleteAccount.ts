@@ -5,6 +5,7 @@ import { useToast } from '@/components/overlay/ToastProvider';
 import { listDrafts } from '@/db/drafts';
 import type { Account } from '@/db/schema/accounts';
 import { useMailContext } from '@/hooks/useMailContext';
+import { formatQuantity } from '@/lib/formatQuantity';
 import { deleteAccount } from '@/sync/accounts';
 
 function describeConsequences(account: Account, unsentCount: number): string {
@@ -13,8 +14,7 @@ function describeConsequences(account: Account, unsentCount: number): string {
       ? 'Its mail leaves this phone. Sent mail, and mail that’s no longer on the server, will be gone for good.'
       : 'Its mail leaves this phone and stays on the server.';
   if (unsentCount === 0) return storedMail;
-  const unsentMail = unsentCount === 1 ? '1 unsent message' : `${unsentCount} unsent messages`;
-  return `${unsentMail} will be lost. ${storedMail}`;
+  return `${formatQuantity(unsentCount, 'unsent message')} will be lost. ${storedMail}`;
 }
 
 /** Returns a function that asks for confirmation and then deletes `account`. */

@@ -1,5 +1,5 @@
 import { Heart, Plane, type LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccountDot } from '@/components/AccountDot';
@@ -13,6 +13,7 @@ interface CardProps {
   rotation: string;
 }
 
+const CARD_HEIGHT = 88;
 const CARDS: CardProps[] = [
   { hue: 'green', colorIndex: 2, rotation: '-4deg' },
   { icon: Plane, hue: 'blue', colorIndex: 1, rotation: '2.5deg' },
@@ -49,25 +50,34 @@ function MessageCard({ icon: Icon, hue, colorIndex, rotation }: CardProps): Reac
   );
 }
 
-/** Three messages from three accounts, in one stack. */
+/** Messages from three accounts. It takes only spare height, so a short screen gets fewer. */
 export function WelcomeIllustration(): ReactElement {
+  const [height, setHeight] = useState(0);
   return (
-    <View aria-hidden style={styles.stack}>
-      {CARDS.map((card) => (
-        <MessageCard key={card.hue} {...card} />
-      ))}
+    <View
+      aria-hidden
+      style={styles.area}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={styles.stack}>
+        {CARDS.slice(0, Math.floor(height / CARD_HEIGHT)).map((card) => (
+          <MessageCard key={card.hue} {...card} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
+  area: { flexGrow: 1 },
+  stack: { position: 'absolute', inset: 0, justifyContent: 'center' },
   card: {
+    height: CARD_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     marginVertical: -2,
-    padding: 20,
+    paddingHorizontal: 20,
     borderWidth: 1,
     borderRadius: 24,
     borderCurve: 'continuous',
