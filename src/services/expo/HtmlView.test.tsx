@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import { HtmlView } from './HtmlView';
 
@@ -33,4 +33,13 @@ it('reports a link instead of navigating to it', () => {
 
 it('disables link previews, which load remote pages', () => {
   expect(renderWebView().webViewProps.allowsLinkPreview).toBe(false);
+});
+
+it('replaces the web view after its content process terminates', () => {
+  renderWebView();
+  const terminatedView = screen.root;
+
+  fireEvent(terminatedView, 'contentProcessDidTerminate');
+
+  expect(screen.root === terminatedView).toBe(false);
 });

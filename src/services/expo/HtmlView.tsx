@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
@@ -14,7 +14,7 @@ export function HtmlView({
   onMessage,
   onLinkPress,
 }: HtmlViewProps): ReactElement {
-  const webViewRef = useRef<WebView>(null);
+  const [terminationCount, setTerminationCount] = useState(0);
   const source = useMemo(() => ({ html }), [html]);
 
   function shouldStartLoad({ url }: { url: string }): boolean {
@@ -25,7 +25,8 @@ export function HtmlView({
 
   return (
     <WebView
-      ref={webViewRef}
+      // WKWebView's reload() requests about:blank and loses `html`, so a new view replaces it.
+      key={terminationCount}
       source={source}
       style={[styles.webView, { height }]}
       containerStyle={styles.container}
@@ -35,7 +36,7 @@ export function HtmlView({
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={shouldStartLoad}
       onOpenWindow={(event) => onLinkPress(event.nativeEvent.targetUrl)}
-      onContentProcessDidTerminate={() => webViewRef.current?.reload()}
+      onContentProcessDidTerminate={() => setTerminationCount(terminationCount + 1)}
       // A link preview would load the remote page on a long press.
       allowsLinkPreview={false}
       dataDetectorTypes="none"
