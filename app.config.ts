@@ -1,13 +1,22 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+
 const APP_ID = 'app.braid.mail';
+
+// src/main.tsx throws without this setting, so the build fails here instead of the app at launch.
+const isEasReleaseBuild =
+  process.env.EAS_BUILD === 'true' && process.env.EAS_BUILD_PROFILE !== 'development';
+if (isEasReleaseBuild && !process.env.EXPO_PUBLIC_GATEWAY_URL?.startsWith('https://')) {
+  throw new Error('A release build needs an https:// URL in EXPO_PUBLIC_GATEWAY_URL.');
+}
 
 const config: ExpoConfig = {
   name: 'Braid',
   slug: 'braid',
-  version: '1.0.0',
-  // The second and third schemes receive Google's and Microsoft's OAuth redirects.
-  scheme: ['braid', APP_ID, `msauth.${APP_ID}`, 'mailto'],
+  version,
+  // OAuth redirects arrive at msauth.APP_ID (Microsoft) and APP_ID (Google; iOS adds it itself).
+  scheme: ['braid', `msauth.${APP_ID}`, 'mailto'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android'],
@@ -16,6 +25,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
+      // "Save Image" in the share sheet and in a message's context menu needs this key.
+      NSPhotoLibraryAddUsageDescription: 'Braid saves the pictures you choose from your mail.',
       // Applies only to a message's http: images, after the user taps "Load images".
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoadsInWebContent: true,
@@ -25,6 +36,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    scheme: APP_ID,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

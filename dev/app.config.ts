@@ -9,6 +9,7 @@ const { exp: appConfig } = getConfig(resolve(__dirname, '..'), { skipPlugins: tr
 const config: ExpoConfig = {
   name: appConfig.name,
   slug: appConfig.slug,
+  version: appConfig.version,
   scheme: appConfig.scheme,
   userInterfaceStyle: appConfig.userInterfaceStyle,
   ios: { bundleIdentifier: appConfig.ios?.bundleIdentifier },

@@ -7,7 +7,8 @@ import demoAccounts from '../demoAccounts.json';
 import { ROOT_DIRECTORY } from './environment';
 
 const PLATFORMS = ['ios', 'android'];
-const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|e2e|bench|src\/testing)\/|\.test\.tsx?$/;
+const FORBIDDEN_SOURCE_PATTERN =
+  /^\/?(dev|e2e|bench|src\/testing)\/|^\/?package\.json$|\.test\.tsx?$/;
 const TEST_LOGINS = [
   demoAccounts.password,
   ...demoAccounts.accounts.map((account) => account.email),

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { ArrowLeftRight, BellOff, Database, Smartphone } from 'lucide-react-native';
 import type { ReactElement } from 'react';
@@ -11,8 +12,6 @@ import { Text } from '@/components/Text';
 import { useServices } from '@/services/ServicesProvider';
 import { spacing } from '@/theme';
 
-import { version } from '../../../package.json';
-
 export function AboutScreen(): ReactElement {
   const { gatewayUrl } = useServices();
   return (
@@ -25,7 +24,7 @@ export function AboutScreen(): ReactElement {
             Braid
           </Text>
           <Text variant="subhead" color="textTertiary">
-            Version {version}
+            Version {Constants.expoConfig?.version}
           </Text>
         </View>
         <ListSection title="Your privacy" footer={`This app’s gateway is ${gatewayUrl}`}>
