@@ -1,3 +1,4 @@
+import { updateSearchIndex } from '@/db/search/searchIndex';
 import type { SearchScope } from '@/db/search/searchScope';
 import {
   SEARCH_PAGE_SIZE,
@@ -26,11 +27,13 @@ export function searchStoredMail(
   });
 }
 
+/** Indexes all stored mail first. */
 export async function searchSubjects(
   harness: TestHarness,
   input: string,
   options?: SearchOptions,
 ): Promise<string[]> {
+  await updateSearchIndex(harness.context.db);
   const { results } = await searchStoredMail(harness, input, options);
   return results.map(({ item }) => item.subject);
 }

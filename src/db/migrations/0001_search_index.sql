@@ -33,4 +33,10 @@ BEGIN
   INSERT INTO message_search (message_search) VALUES ('optimize');
 END;
 
-INSERT INTO search_queue (message_id) SELECT id FROM messages;
+CREATE TRIGGER recent_searches_after_account_delete AFTER DELETE ON accounts
+WHEN NOT EXISTS (SELECT 1 FROM accounts)
+BEGIN
+  DELETE FROM recent_searches;
+END;
+
+INSERT INTO search_queue (message_id) SELECT id FROM messages ORDER BY date DESC;

@@ -43,6 +43,8 @@ describe('matching', () => {
     ['a word that ends in symbols', 'c++ ready', 'Launch plan'],
     ['an FTS keyword as a word', 'NOT ready', 'Launch plan'],
     ['a word among FTS syntax', '^(launch* - {plan}', 'Launch plan'],
+    ['a prefix with a wildcard', 'laun*', 'Launch plan'],
+    ['a pasted name and address', 'Inês Carvalho <ines.c@porto-mail.test>', 'Café in Lisbon'],
     ['an emoji', '🎉', 'Launch plan'],
     ['Japanese inside a sentence', '会議', '明日の会議について'],
     ['Latin letters next to kana', 'iphone', '明日の会議について'],

@@ -1,3 +1,4 @@
+import { deleteAccount } from '@/sync/accounts';
 import { createTestHarness } from '@/testing/harness';
 
 import { insertRecentSearch, listRecentSearches, MAX_RECENT_SEARCHES } from './recentSearches';
@@ -20,5 +21,15 @@ describe('recent searches', () => {
     const queries = Array.from({ length: MAX_RECENT_SEARCHES + 1 }, (_, index) => `query ${index}`);
 
     expect(await listAfterInserting(queries)).toEqual(queries.slice(1).reverse());
+  });
+
+  it('are deleted with the last account', async () => {
+    const { context, addAccount } = createTestHarness();
+    const { account } = await addAccount();
+    await insertRecentSearch(context.db, 'from:maya@example.test');
+
+    await deleteAccount(context, account.id);
+
+    expect(await listRecentSearches(context.db)).toEqual([]);
   });
 });

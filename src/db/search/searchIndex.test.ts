@@ -5,11 +5,11 @@ import { searchIndexExtension } from '@/sync/search/searchIndexExtension';
 import { daysAgo } from '@/testing/builders';
 import { flushPromises } from '@/testing/FakeClock';
 import { createTestHarness } from '@/testing/harness';
-import { searchSubjects } from '@/testing/search';
+import { searchStoredMail, searchSubjects } from '@/testing/search';
 
 import { insertMessageBody, setMessagePreview } from '../messageBodies';
 import { searchQueue } from '../schema/search';
-import { messageSearch, updateSearchIndex } from './searchIndex';
+import { INDEX_BATCH_SIZE, indexNextBatch, messageSearch, updateSearchIndex } from './searchIndex';
 
 async function createIndexedMessage() {
   const harness = createTestHarness();
@@ -84,5 +84,56 @@ describe('the search index', () => {
     await flushPromises();
 
     expect(await db.$count(searchQueue)).toBe(0);
+  });
+});
+
+describe('an indexing backlog', () => {
+  async function createBacklog(messageCount: number) {
+    const harness = createTestHarness();
+    const { server } = await harness.addAccount();
+    for (let index = 0; index < messageCount; index += 1) server.addMessage('INBOX');
+    await harness.sync();
+    return { harness, db: harness.context.db };
+  }
+
+  it('delays a search by only one batch', async () => {
+    const { harness } = await createBacklog(INDEX_BATCH_SIZE * 2);
+
+    const { results, isIndexing } = await searchStoredMail(harness, 'subject', {
+      maxResultCount: Infinity,
+    });
+
+    expect([results.length, isIndexing]).toEqual([INDEX_BATCH_SIZE, true]);
+  });
+
+  it('delays another query by only one batch after many changes', async () => {
+    const { harness, db } = await createBacklog(INDEX_BATCH_SIZE * 3);
+    searchIndexExtension.start?.(harness.context);
+
+    for (let index = 0; index < 3; index += 1) harness.context.changes.emit('mail');
+    await Promise.resolve();
+
+    expect(await db.$count(messageSearch)).toBeLessThanOrEqual(INDEX_BATCH_SIZE);
+  });
+
+  it('is indexed at launch', async () => {
+    const { harness, db } = await createBacklog(INDEX_BATCH_SIZE + 1);
+
+    searchIndexExtension.start?.(harness.context);
+    await flushPromises();
+
+    expect(await db.$count(searchQueue)).toBe(0);
+  });
+
+  it('is indexed in smaller batches if its bodies are long', async () => {
+    const { harness, db } = await createBacklog(3);
+    for (const { latestMessageId: messageId } of await harness.listRows()) {
+      const bodyText = 'word '.repeat(20_000);
+      await insertMessageBody(db, { messageId, bodyText, bodyHtml: null, hasRemoteContent: false });
+    }
+
+    await db.transaction(indexNextBatch);
+
+    expect(await db.$count(messageSearch)).toBe(1);
   });
 });

@@ -23,8 +23,9 @@ const MAX_INDEXED_BODY_LENGTH = 100_000;
 export const indexedBodyText = sql<string>`
   coalesce(substr(${messageBodies.bodyText}, 1, ${MAX_INDEXED_BODY_LENGTH}), '')`;
 
-/** Bounds one transaction, so that other queries and touch events run between batches. */
-const BATCH_SIZE = 50;
+/** These bound one transaction, so that other queries and touch events run between batches. */
+export const INDEX_BATCH_SIZE = 50;
+const MAX_BATCH_BODY_LENGTH = MAX_INDEXED_BODY_LENGTH;
 
 /** A document id is its date in seconds, then a 20-bit sequence number. Both fit in 53 bits. */
 const SEQUENCE_BITS = 20;
@@ -57,11 +58,33 @@ function tokenizeAddresses(addresses: Address[]): string {
   return tokenizeText(addresses.map(({ name, email }) => `${name ?? ''} ${email}`).join(' '));
 }
 
-/** Returns the number of messages that it indexed. */
-async function indexNextBatch(tx: Queryable): Promise<number> {
-  const queued = await tx.select().from(searchQueue).limit(BATCH_SIZE);
-  const messageIds = queued.map((row) => row.messageId);
-  if (messageIds.length === 0) return 0;
+async function readNextBatch(tx: Queryable): Promise<{ messageIds: string[]; hasMore: boolean }> {
+  const queued = await tx
+    .select({
+      messageId: searchQueue.messageId,
+      // Unlike length(), octet_length() does not read the text.
+      bodyLength: sql<number>`coalesce(octet_length(${messageBodies.bodyText}), 0)`,
+    })
+    .from(searchQueue)
+    .leftJoin(messageBodies, eq(messageBodies.messageId, searchQueue.messageId))
+    // A first sync queues the newest mail first.
+    .orderBy(sql`${searchQueue}.rowid`)
+    .limit(INDEX_BATCH_SIZE + 1);
+
+  const messageIds: string[] = [];
+  let totalBodyLength = 0;
+  for (const { messageId, bodyLength } of queued.slice(0, INDEX_BATCH_SIZE)) {
+    messageIds.push(messageId);
+    totalBodyLength += bodyLength;
+    if (totalBodyLength >= MAX_BATCH_BODY_LENGTH) break;
+  }
+  return { messageIds, hasMore: queued.length > messageIds.length };
+}
+
+/** Indexes the head of the queue. Returns true if more messages remain queued. */
+export async function indexNextBatch(tx: Queryable): Promise<boolean> {
+  const { messageIds, hasMore } = await readNextBatch(tx);
+  if (messageIds.length === 0) return false;
 
   await replaceDocuments(tx, messageIds);
   const rows = await tx
@@ -92,13 +115,11 @@ async function indexNextBatch(tx: Queryable): Promise<number> {
     })),
   );
   await tx.delete(searchQueue).where(inList(searchQueue.messageId, messageIds));
-  return messageIds.length;
+  return hasMore;
 }
 
 /** Indexes every message that was inserted or changed since the last call. */
 export async function updateSearchIndex(db: Database): Promise<void> {
-  let indexedCount;
-  do {
-    indexedCount = await db.transaction(indexNextBatch);
-  } while (indexedCount === BATCH_SIZE);
+  let hasMore = true;
+  while (hasMore) hasMore = await db.transaction(indexNextBatch);
 }

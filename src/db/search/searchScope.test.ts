@@ -25,7 +25,10 @@ describe('listServerMailboxes', () => {
     expect(mailboxes.map(({ path }) => path)).toEqual(expectedPaths);
   });
 
-  it('returns the chosen folder', async () => {
+  it.each([
+    ['returns the chosen folder', false, ['Receipts']],
+    ['ignores the chosen folder in a search of all accounts', true, ['INBOX', 'Archive']],
+  ])('%s', async (_description, coversAllAccounts, expectedPaths) => {
     const harness = createTestHarness();
     const { account, server } = await harness.addAccount();
     server.addMailbox('Receipts');
@@ -33,11 +36,11 @@ describe('listServerMailboxes', () => {
     const mailboxId = (await harness.getMailbox(account.id, 'Receipts')).id;
 
     const mailboxes = await listServerMailboxes(harness.context.db, {
-      accountId: account.id,
+      accountId: coversAllAccounts ? null : account.id,
       origin: { view: 'mailbox', mailboxId },
     });
 
-    expect(mailboxes).toMatchObject([{ path: 'Receipts' }]);
+    expect(mailboxes.map(({ path }) => path)).toEqual(expectedPaths);
   });
 
   it('returns the Inbox when Gmail hides All Mail', async () => {

@@ -47,12 +47,13 @@ export async function listLocalMailboxes(db: Queryable, scope: SearchScope): Pro
 function selectServerMailboxes(
   account: Account,
   mailboxes: Mailbox[],
-  origin: SearchOrigin,
+  { accountId, origin }: SearchScope,
 ): Mailbox[] {
   const { hasLabels } = account.capabilities;
   if (origin.view === 'mailbox') {
     const chosenMailbox = mailboxes.find(({ id }) => id === origin.mailboxId);
-    if (chosenMailbox) return [chosenMailbox];
+    // A folder belongs to one account, so it does not narrow a search of all accounts.
+    if (chosenMailbox && accountId !== null) return [chosenMailbox];
   } else if (SINGLE_MAILBOX_VIEWS.includes(origin.view)) {
     const roles = listSourceRoles(origin.view, hasLabels);
     return mailboxes.filter(({ role }) => roles.includes(role));
@@ -74,7 +75,7 @@ export async function listServerMailboxes(
     .filter((account) => isAccountSearched(account, scope) && account.capabilities.hasServerSearch)
     .flatMap((account) => {
       const accountMailboxes = mailboxes.filter(({ accountId }) => accountId === account.id);
-      return selectServerMailboxes(account, accountMailboxes, scope.origin);
+      return selectServerMailboxes(account, accountMailboxes, scope);
     })
     .map(({ id, accountId, path, role, displayName }) => ({
       id,

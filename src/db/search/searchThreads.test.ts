@@ -1,3 +1,4 @@
+import { NO_FILTERS } from '@/lib/search/query';
 import { updateAccount } from '@/sync/accounts';
 import { updateSettings } from '@/sync/settings';
 import { syncAccount } from '@/sync/syncAccount';
@@ -6,6 +7,7 @@ import { createTestHarness } from '@/testing/harness';
 import { DEFAULT_SEARCH_SCOPE, searchStoredMail, searchSubjects } from '@/testing/search';
 
 import { insertMessageBody } from '../messageBodies';
+import { searchThreads } from './searchThreads';
 
 const PDF = {
   partId: '2',
@@ -120,6 +122,21 @@ describe('searchThreads', () => {
     const { results } = await searchStoredMail(harness, 'photos lisbon');
 
     expect(results[0]?.item.snippet).toBe('…the train down to Lisbon was lovely.');
+  });
+
+  it('rejects if it is aborted while it waits for the database', async () => {
+    const { db } = createTestHarness().context;
+    const query = { terms: [], filters: NO_FILTERS };
+    const controller = new AbortController();
+
+    const search = searchThreads(
+      db,
+      { query, scope: DEFAULT_SEARCH_SCOPE, maxResultCount: 1 },
+      controller.signal,
+    );
+    controller.abort();
+
+    await expect(search).rejects.toThrow('aborted');
   });
 
   describe.each(['trip', ''])('with the input "%s"', (input) => {

@@ -14,8 +14,16 @@ interface NoResultsProps {
   serverCard: ReactElement | null;
   /** "searching" shows placeholder rows. */
   serverStatusKind: ServerStatus['kind'] | undefined;
+  isIndexing: boolean;
   /** Undefined if no filter is on. */
   onClearFilters: (() => void) | undefined;
+}
+
+function getMessage(isIndexing: boolean, canSearchServer: boolean): string {
+  if (isIndexing) return 'Braid is still going through the mail on this phone.';
+  return canSearchServer
+    ? 'Nothing on this phone matches. Older mail may still be on the server.'
+    : 'Check the spelling, or try fewer words.';
 }
 
 /** The server card comes first, so that the keyboard does not cover it. */
@@ -23,13 +31,10 @@ export function NoResults({
   banners,
   serverCard,
   serverStatusKind,
+  isIndexing,
   onClearFilters,
 }: NoResultsProps): ReactElement {
   const paddingBottom = useBottomBarInset();
-  const message =
-    serverStatusKind === 'available'
-      ? 'Nothing on this phone matches. Older mail may still be on the server.'
-      : 'Check the spelling, or try fewer words.';
 
   return (
     <ScrollView
@@ -44,8 +49,8 @@ export function NoResults({
       ) : (
         <EmptyState
           icon={SearchX}
-          title="No results"
-          message={message}
+          title={isIndexing ? 'No results yet' : 'No results'}
+          message={getMessage(isIndexing, serverStatusKind === 'available')}
           action={onClearFilters && { label: 'Clear filters', onPress: onClearFilters }}
         />
       )}

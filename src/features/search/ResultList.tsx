@@ -27,7 +27,7 @@ const MAX_ROWS_ABOVE_CARD = 4;
 const NO_POSITION_CORRECTION = { disabled: true };
 
 export function ResultList({
-  data: { results, highlightTerms, hasMore },
+  data: { results, highlightTerms, hasMore, isIndexing },
   query,
   title,
   banners,
@@ -60,7 +60,7 @@ export function ResultList({
           <>
             {banners}
             <SectionLabel style={styles.title}>
-              {`${title} · ${results.length}${hasMore ? '+' : ''}`}
+              {`${title} · ${results.length}${hasMore || isIndexing ? '+' : ''}`}
             </SectionLabel>
           </>
         }

@@ -67,9 +67,7 @@ export function SearchResultsView({
   }
   if (!data) return <SkeletonRows />;
 
-  const termCount = query.terms.length;
-  const status =
-    mailboxSearches && getServerStatus({ accounts, mailboxSearches, isOnline, termCount });
+  const status = mailboxSearches && getServerStatus({ accounts, mailboxSearches, isOnline, query });
   const hasServerResults = serverMessageIds.length > 0;
   const failures = listSearchFailures(accounts, mailboxSearches ?? []);
   const banners = <FailureBanners failures={failures} onRetry={loadNextPages} />;
@@ -111,6 +109,7 @@ export function SearchResultsView({
           serverCard={renderServerCard(false)}
           // The server's messages are stored before the list is read again.
           serverStatusKind={isStale && hasServerResults ? 'searching' : status?.kind}
+          isIndexing={data.isIndexing}
           onClearFilters={hasFilters(query.filters) ? onClearFilters : undefined}
         />
       )}

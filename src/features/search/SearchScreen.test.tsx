@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
+import { INDEX_BATCH_SIZE } from '@/db/search/searchIndex';
 import { setThreadsSeen } from '@/sync/actions/threadActions';
 import { createTestHarness } from '@/testing/harness';
 import {
@@ -135,6 +136,17 @@ describe('results', () => {
     await press('Clear filters');
 
     expect(getRow('Lisbon office')).toBeOnTheScreen();
+  });
+
+  it('are not called final while mail is still being indexed', async () => {
+    const { harness, work } = await createMail();
+    await renderSearch(harness);
+    for (let index = 0; index < INDEX_BATCH_SIZE * 4; index += 1) work.server.addMessage('INBOX');
+    await actAndFlush(harness.sync);
+
+    await typeQuery('zanzibar');
+
+    expect(screen.getByText('No results yet')).toBeOnTheScreen();
   });
 
   it('are replaced by an error when the index cannot be read', async () => {

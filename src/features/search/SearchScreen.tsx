@@ -34,7 +34,12 @@ export function SearchScreen({ initialInput, initialAccountId }: SearchScreenPro
   const accountId = accounts.some(({ id }) => id === chosenAccountId) ? chosenAccountId : null;
   const origin = initialInput === undefined ? selector : DEFAULT_ORIGIN;
   const scope = useMemo(() => ({ accountId, origin }), [accountId, origin]);
-  const query = useMemo(() => ({ terms: parseSearchTerms(input), filters }), [input, filters]);
+  // A new query object discards the server's results, which a trailing space must not do.
+  const trimmedInput = input.trim();
+  const query = useMemo(
+    () => ({ terms: parseSearchTerms(trimmedInput), filters }),
+    [trimmedInput, filters],
+  );
   const discardView = getDiscardView(scope);
 
   function runSuggestedSearch(suggestion: string): void {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { useListChoiceStore } from '@/hooks/useListSelection';
 import { MAX_SERVER_SEARCH_TERMS, SERVER_PAGE_SIZE } from '@/sync/search/serverSearch';
 import { daysAgo } from '@/testing/builders';
 import { createTestHarness } from '@/testing/harness';
@@ -38,7 +39,7 @@ describe('Search server', () => {
     await press(SEARCH_SERVER);
 
     expect(screen.getByText('On this phone and the server · 2')).toBeOnTheScreen();
-    expect(screen.getByText('That’s every match in Work and Personal.')).toBeOnTheScreen();
+    expect(screen.getByText('That’s every match in Inbox and Archive.')).toBeOnTheScreen();
   });
 
   it('sends the parsed terms and the filters', async () => {
@@ -57,6 +58,31 @@ describe('Search server', () => {
         hasAttachment: true,
       },
     });
+  });
+
+  it('searches the folder that the list shows', async () => {
+    const harness = createTestHarness();
+    const { account, server } = await harness.addAccount();
+    server.addMailbox('Receipts');
+    await renderSearch(harness, { initialAccountId: account.id });
+    const { id: mailboxId } = await harness.getMailbox(account.id, 'Receipts');
+    await actAndFlush(() => useListChoiceStore.setState({ accountId: account.id, mailboxId }));
+    await typeQuery('lease');
+
+    await press(SEARCH_SERVER);
+
+    expect(harness.gateway.listRequests(SEARCH_ROUTE)).toMatchObject([
+      { body: { mailbox: 'Receipts' } },
+    ]);
+  });
+
+  it('keeps its matches when the user types a trailing space', async () => {
+    await createArchivedMail();
+    await press(SEARCH_SERVER);
+
+    await typeQuery('lease ');
+
+    expect(screen.getByText('On this phone and the server · 2')).toBeOnTheScreen();
   });
 
   it('shows a match that the index cannot find', async () => {

@@ -1,8 +1,10 @@
 import { requiresSignIn } from '@/api/errors';
 import type { Account } from '@/db/schema/accounts';
 import { getAccountProblem } from '@/lib/accountProblems';
+import { removeDuplicates } from '@/lib/collections';
+import type { SearchQuery } from '@/lib/search/query';
 import {
-  MAX_SERVER_SEARCH_TERMS,
+  exceedsServerTermLimit,
   type MailboxSearch,
   type SearchErrorCode,
 } from '@/sync/search/serverSearch';
@@ -19,7 +21,7 @@ export interface ServerStatusInput {
   accounts: Account[];
   mailboxSearches: MailboxSearch[];
   isOnline: boolean;
-  termCount: number;
+  query: SearchQuery;
 }
 
 export interface SearchFailure {
@@ -31,9 +33,19 @@ export interface SearchFailure {
 const TITLE = 'Search server';
 
 /** Returns "Work", "Work and Personal" or "Work, Personal and Studio". */
+function formatList(items: string[]): string {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
 function joinNames(accounts: Account[]): string {
-  const names = accounts.map((account) => account.shortName);
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return formatList(accounts.map((account) => account.shortName));
+}
+
+function joinMailboxNames(mailboxSearches: MailboxSearch[]): string {
+  const names = mailboxSearches.map(({ mailbox }) =>
+    mailbox.role === 'INBOX' ? 'Inbox' : mailbox.displayName,
+  );
+  return formatList(removeDuplicates(names));
 }
 
 function describePopAccounts(accounts: Account[]): string {
@@ -49,9 +61,8 @@ function findUnavailableReason(input: ServerStatusInput): string | null {
   }
   if (!input.isOnline) return 'You’re offline. Connect to search older mail.';
   if (input.mailboxSearches.length === 0) return 'This folder isn’t on the server yet.';
-  if (input.termCount > MAX_SERVER_SEARCH_TERMS) {
-    return `Shorten your search to ${MAX_SERVER_SEARCH_TERMS} words.`;
-  }
+  if (exceedsServerTermLimit(input.query))
+    return 'That’s too long for the server. Use fewer words.';
   return null;
 }
 
@@ -60,7 +71,7 @@ function describeLocation({ accounts, mailboxSearches }: ServerStatusInput): str
   const mailboxes = mailboxSearches.map((search) => search.mailbox);
   const names = joinNames(accounts.filter(({ id }) => mailboxes.some((m) => m.accountId === id)));
   const coversInbox = mailboxes.some(({ role }) => role === 'INBOX' || role === 'ALL');
-  return coversInbox ? names : `${mailboxes[0]?.displayName} · ${names}`;
+  return coversInbox ? names : `${joinMailboxNames(mailboxSearches)} · ${names}`;
 }
 
 export function getServerStatus(input: ServerStatusInput): ServerStatus {
@@ -79,7 +90,7 @@ export function getServerStatus(input: ServerStatusInput): ServerStatus {
     return { kind: 'searching', title: 'Searching the server…', detail };
   }
   if (mailboxSearches.length > 0 && mailboxSearches.every(({ status }) => status === 'complete')) {
-    const detail = appendPopNote(`That’s every match in ${describeLocation(input)}.`);
+    const detail = appendPopNote(`That’s every match in ${joinMailboxNames(mailboxSearches)}.`);
     return { kind: 'complete', title: 'Server searched', detail };
   }
   const unavailableReason = findUnavailableReason(input);

@@ -19,7 +19,9 @@ export interface SearchResultsState {
   retry(): void;
 }
 
-/** Searches the phone, and again after each change to the mail. */
+const INDEXING_REFETCH_INTERVAL_MS = 500;
+
+/** Searches the phone, and again after each change to the mail and while the index has a backlog. */
 export function useSearchResults(search: Omit<ThreadSearch, 'maxResultCount'>): SearchResultsState {
   const { db } = useMailContext();
   const [paging, setPaging] = useState({ query: search.query, pageCount: 1 });
@@ -28,7 +30,8 @@ export function useSearchResults(search: Omit<ThreadSearch, 'maxResultCount'>): 
 
   const { data, isPlaceholderData, isError, refetch } = useQuery({
     queryKey: ['mail', 'search', pagedSearch],
-    queryFn: () => searchThreads(db, pagedSearch),
+    queryFn: ({ signal }) => searchThreads(db, pagedSearch, signal),
+    refetchInterval: ({ state }) => (state.data?.isIndexing ? INDEXING_REFETCH_INTERVAL_MS : false),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -1,42 +1,65 @@
+import { removeDuplicates } from '../collections';
 import { foldText, splitByMatches } from '../textMatches';
 import type { SearchTerm } from './query';
 
 /** A row shows about 40 characters of its snippet on the narrowest phone. */
 const MAX_LEADING_LENGTH = 20;
-const MAX_EXCERPT_LENGTH = 160;
+const MAX_CONTEXT_LENGTH = 140;
 
 const OUTER_PUNCTUATION = /^\p{P}+|\p{P}+$/gu;
 
+/** Returns each term as typed, in its compatibility form (NFKC), and with curly apostrophes. */
 export function listHighlightTerms(terms: SearchTerm[]): string[] {
-  return terms.map((term) => term.text.replace(OUTER_PUNCTUATION, '')).filter(Boolean);
+  const spellings = terms
+    .map((term) => term.text.replace(OUTER_PUNCTUATION, ''))
+    .flatMap((text) => [text, text.normalize('NFKC'), text.replace(/'/g, '’')]);
+  return removeDuplicates(spellings).filter(Boolean);
 }
 
 export function containsMatch(text: string, highlightTerms: string[]): boolean {
   return splitByMatches(text, highlightTerms).some((segment) => segment.isMatch);
 }
 
+/** Returns the offset of the first match, or Infinity. Both arguments are folded. */
+function findMatchOffset(text: string, term: string): number {
+  for (let offset = text.indexOf(term); offset >= 0; offset = text.indexOf(term, offset + 1)) {
+    // containsMatch is too slow for a whole body, and needs only the preceding character.
+    const candidate = text.slice(Math.max(0, offset - 1), offset + term.length);
+    if (containsMatch(candidate, [term])) return offset;
+  }
+  return Infinity;
+}
+
+/** Converts an offset in `foldText(text)` to an offset in `text`, by bisection. */
+function findSourceOffset(text: string, foldedOffset: number): number {
+  if (foldedOffset === 0 || text.length <= 1) return 0;
+  const middle = Math.floor(text.length / 2);
+  const foldedHeadLength = foldText(text.slice(0, middle)).length;
+  return foldedOffset < foldedHeadLength
+    ? findSourceOffset(text.slice(0, middle), foldedOffset)
+    : middle + findSourceOffset(text.slice(middle), foldedOffset - foldedHeadLength);
+}
+
 function shortenLeadingText(text: string): string {
-  const characters = Array.from(text);
+  const characters = Array.from(text.slice(-MAX_CONTEXT_LENGTH));
   if (characters.length <= MAX_LEADING_LENGTH) return text;
   const tail = characters.slice(-MAX_LEADING_LENGTH).join('');
   return `…${tail.slice(tail.indexOf(' ') + 1)}`;
 }
 
+function cutExcerpt(line: string, matchOffset: number): string {
+  const trailingText = line.slice(matchOffset, matchOffset + MAX_CONTEXT_LENGTH);
+  return `${shortenLeadingText(line.slice(0, matchOffset))}${trailingText}`;
+}
+
 /** Returns one line that starts just before the first match in `text`, or null without a match. */
 export function buildExcerpt(text: string, highlightTerms: string[]): string | null {
-  const foldedTerms = highlightTerms.map(foldText);
+  const foldedTerms = highlightTerms.map(foldText).filter(Boolean);
   for (const paragraph of text.split(/\n\s*\n/)) {
     const line = paragraph.replace(/\s+/g, ' ').trim();
-    // splitByMatches folds each character separately, which is too slow for a whole body.
     const foldedLine = foldText(line);
-    if (!foldedTerms.some((term) => foldedLine.includes(term))) continue;
-
-    const segments = splitByMatches(line, highlightTerms);
-    const matchIndex = segments.findIndex((segment) => segment.isMatch);
-    if (matchIndex === -1) continue;
-    const texts = segments.map((segment) => segment.text);
-    const leadingText = shortenLeadingText(texts.slice(0, matchIndex).join(''));
-    return `${leadingText}${texts.slice(matchIndex).join('')}`.slice(0, MAX_EXCERPT_LENGTH);
+    const foldedOffset = Math.min(...foldedTerms.map((term) => findMatchOffset(foldedLine, term)));
+    if (foldedOffset !== Infinity) return cutExcerpt(line, findSourceOffset(line, foldedOffset));
   }
   return null;
 }

@@ -1,4 +1,4 @@
-import { parseSearchTerms } from './query';
+import { listServerTerms, parseSearchTerms } from './query';
 
 const word = (text: string, field = 'text') => ({ field, text, isExact: false });
 const phrase = (text: string, field = 'text') => ({ field, text, isExact: true });
@@ -23,8 +23,26 @@ describe('parseSearchTerms', () => {
     ['keeps an unknown operator as text', 'mailto:maya', [word('mailto:maya')]],
     ['keeps an operator inside a phrase as text', '"from:maya"', [phrase('from:maya')]],
     ['splits at a control character', 'a\0b', [word('a'), word('b')]],
+    ['removes punctuation around a word', '(lisbon), porto?', [word('lisbon'), word('porto')]],
+    ['removes a wildcard', 'invo*', [word('invo')]],
+    ['removes an ideographic full stop', '会議。', [word('会議')]],
+    ['removes the brackets of an address', 'from:<maya@x.test>', [word('maya@x.test', 'sender')]],
+    ['keeps the signs of a word', 'c# $5', [word('c#'), word('$5')]],
+    ['keeps punctuation inside a phrase', '"(a), b."', [phrase('(a), b.')]],
+    ['ignores punctuation between words', 'lisbon – porto', [word('lisbon'), word('porto')]],
+    ['keeps a query of only punctuation', ':)', [word(':)')]],
+    ['removes pasted direction marks', '\u202amaya@x.test\u202c', [word('maya@x.test')]],
+    ['removes half of a truncated emoji', 'party\ud83c', [word('party')]],
     ['ignores an empty phrase', '"" " "', []],
   ])('%s', (_description, input, expected) => {
     expect(parseSearchTerms(input)).toEqual(expected);
+  });
+});
+
+describe('listServerTerms', () => {
+  it('splits a term at an apostrophe', () => {
+    const terms = parseSearchTerms('"Maya’s party"');
+
+    expect(listServerTerms(terms, 'text')).toEqual(['Maya', 's party']);
   });
 });

@@ -2,10 +2,16 @@ import { updateSearchIndex } from '@/db/search/searchIndex';
 
 import { runInBackground, type SyncExtension } from '../context';
 
-/** Indexes mail as it is stored, so that the next search finds the queue almost empty. */
+const LOCK_KEY = 'searchIndex';
+
+/** Indexes mail at launch and as it is stored. */
 export const searchIndexExtension: SyncExtension = {
-  start: ({ db, changes }) =>
-    changes.subscribe((topic) => {
-      if (topic === 'mail') runInBackground(updateSearchIndex(db));
-    }),
+  start({ db, changes, runExclusive }) {
+    // Each concurrent update would queue one more batch ahead of every other query.
+    const startUpdate = () => runInBackground(runExclusive(LOCK_KEY, () => updateSearchIndex(db)));
+    startUpdate();
+    return changes.subscribe((topic) => {
+      if (topic === 'mail') startUpdate();
+    });
+  },
 };

@@ -4,7 +4,7 @@ import { GatewayError, type GatewayErrorCode } from '@/api/errors';
 import { requestSearch } from '@/api/mail';
 import type { Schemas } from '@/api/types';
 import type { SearchedMailbox } from '@/db/search/searchScope';
-import { listTermTexts, type SearchQuery } from '@/lib/search/query';
+import { listServerTerms, type SearchQuery } from '@/lib/search/query';
 
 import type { MailContext } from '../context';
 import { withAuthorization } from '../credentials';
@@ -35,12 +35,16 @@ export interface ServerSearch {
 
 function buildCriteria({ terms, filters }: SearchQuery): Schemas['SearchCriteria'] {
   return {
-    text: listTermTexts(terms, 'text'),
-    sender: listTermTexts(terms, 'sender'),
-    recipient: listTermTexts(terms, 'recipient'),
-    subject: listTermTexts(terms, 'subject'),
+    text: listServerTerms(terms, 'text'),
+    sender: listServerTerms(terms, 'sender'),
+    recipient: listServerTerms(terms, 'recipient'),
+    subject: listServerTerms(terms, 'subject'),
     ...filters,
   };
+}
+
+export function exceedsServerTermLimit({ terms }: SearchQuery): boolean {
+  return terms.some(({ field }) => listServerTerms(terms, field).length > MAX_SERVER_SEARCH_TERMS);
 }
 
 async function fetchNextPage(
