@@ -22,7 +22,7 @@ function setUp() {
   return { context, queryClient };
 }
 
-it('restarts a first fetch that may have read before a change', async () => {
+it('repeats a first fetch that may have read before a change', async () => {
   const { context, queryClient } = setUp();
   let storedValue = 'before';
   const observer = new QueryObserver(queryClient, {
@@ -36,6 +36,23 @@ it('restarts a first fetch that may have read before a change', async () => {
   await flushPromises();
 
   expect(observer.getCurrentResult().data).toBe('after');
+});
+
+it('shows the result of a first fetch although a change arrives meanwhile', async () => {
+  const { context, queryClient } = setUp();
+  const finishFetches: ((value: string) => void)[] = [];
+  const observer = new QueryObserver(queryClient, {
+    queryKey: ['mail'],
+    queryFn: () => new Promise<string>((resolve) => finishFetches.push(resolve)),
+  });
+  observer.subscribe(() => {});
+
+  context.changes.emit('mail');
+  await flushPromises();
+  finishFetches[0]?.('first');
+  await flushPromises();
+
+  expect(observer.getCurrentResult().data).toBe('first');
 });
 
 it('drops the unused queries of every topic when an account is deleted', () => {

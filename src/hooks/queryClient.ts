@@ -26,12 +26,19 @@ export function createQueryClient(options: { gcTime?: number } = {}): QueryClien
 
 async function invalidateQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   // Invalidation does not restart a query's first fetch, which may have read before the write.
-  await queryClient.cancelQueries({
+  // That fetch finishes first, so that a stream of changes cannot keep a screen empty.
+  const firstFetches = queryClient.getQueryCache().findAll({
     queryKey,
-    type: 'active',
+    fetchStatus: 'fetching',
     predicate: (query) => query.state.data === undefined,
   });
-  await queryClient.invalidateQueries({ queryKey });
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey }),
+    ...firstFetches.map(async (query) => {
+      await Promise.allSettled([query.promise]);
+      await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    }),
+  ]);
 }
 
 /** Refetches the queries whose key starts with a change's topic. */
