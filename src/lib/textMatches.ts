@@ -3,7 +3,8 @@ export interface TextSegment {
   isMatch: boolean;
 }
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** Accents, and the optional vowel marks of Hebrew and Arabic. */
+const COMBINING_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u064b-\u065f\u0670]/g;
 /** These letters have no canonical decomposition, so removing combining marks leaves them. */
 const BASE_LETTERS: Record<string, string> = {
   ø: 'o',
@@ -11,10 +12,11 @@ const BASE_LETTERS: Record<string, string> = {
   đ: 'd',
   ı: 'i',
   æ: 'ae',
+  œ: 'oe',
   ß: 'ss',
   ς: 'σ',
 };
-const UNDECOMPOSED_LETTERS = /[øłđıæßς]/g;
+const UNDECOMPOSED_LETTERS = /[øłđıæœßς]/g;
 /** Digits and the Latin, Greek and Cyrillic letters: scripts that put spaces between words. */
 const WORD_CHARACTER = /[0-9a-z\u00df-\u00f6\u00f8-\u024f\u0370-\u04ff]/;
 
@@ -55,7 +57,8 @@ export function splitByMatches(text: string, terms: readonly string[]): TextSegm
   return segments;
 }
 
-function findWordStarts(text: string, term: string): number[] {
+/** Returns the offsets at which `term` starts a word. Both arguments are folded. */
+export function findWordStarts(text: string, term: string): number[] {
   const offsets: number[] = [];
   for (let offset = text.indexOf(term); offset >= 0; offset = text.indexOf(term, offset + 1)) {
     const isInsideWord =

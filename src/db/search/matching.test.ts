@@ -21,6 +21,7 @@ beforeAll(async () => {
     { subject: '明日の会議について', snippet: 'iPhoneのガイド' },
     { subject: '请查收季度报告', snippet: '谢谢' },
     { subject: '내일 회의에서 만나요', snippet: '감사합니다' },
+    { subject: 'Sacré-Cœur', snippet: 'مُحَمَّد שָׁלוֹם' },
     { subject: 'Отчёт за май', snippet: 'news\u00adletter' },
   ];
   for (const message of messages) server.addMessage('INBOX', message);
@@ -51,6 +52,9 @@ describe('matching', () => {
     ['half-width kana', 'ｶﾞｲﾄﾞ', '明日の会議について'],
     ['Chinese inside a sentence', '报告', '请查收季度报告'],
     ['a Korean word before its particle', '회의', '내일 회의에서 만나요'],
+    ['a ligature by its letters', 'coeur', 'Sacré-Cœur'],
+    ['Arabic without its vowel marks', 'محمد', 'Sacré-Cœur'],
+    ['Hebrew without its vowel marks', 'שלום', 'Sacré-Cœur'],
     ['Cyrillic in another case', 'ОТЧЕТ', 'Отчёт за май'],
     ['a word with a soft hyphen', 'newsletter', 'Отчёт за май'],
   ])('finds %s', async (_description, input, expectedSubject) => {

@@ -1,5 +1,5 @@
 import { removeDuplicates } from '../collections';
-import { foldText, splitByMatches } from '../textMatches';
+import { findWordStarts, foldText, splitByMatches } from '../textMatches';
 import type { SearchTerm } from './query';
 
 /** A row shows about 40 characters of its snippet on the narrowest phone. */
@@ -18,16 +18,6 @@ export function listHighlightTerms(terms: SearchTerm[]): string[] {
 
 export function containsMatch(text: string, highlightTerms: string[]): boolean {
   return splitByMatches(text, highlightTerms).some((segment) => segment.isMatch);
-}
-
-/** Returns the offset of the first match, or Infinity. Both arguments are folded. */
-function findMatchOffset(text: string, term: string): number {
-  for (let offset = text.indexOf(term); offset >= 0; offset = text.indexOf(term, offset + 1)) {
-    // containsMatch is too slow for a whole body, and needs only the preceding character.
-    const candidate = text.slice(Math.max(0, offset - 1), offset + term.length);
-    if (containsMatch(candidate, [term])) return offset;
-  }
-  return Infinity;
 }
 
 /** Converts an offset in `foldText(text)` to an offset in `text`, by bisection. */
@@ -58,8 +48,9 @@ export function buildExcerpt(text: string, highlightTerms: string[]): string | n
   for (const paragraph of text.split(/\n\s*\n/)) {
     const line = paragraph.replace(/\s+/g, ' ').trim();
     const foldedLine = foldText(line);
-    const foldedOffset = Math.min(...foldedTerms.map((term) => findMatchOffset(foldedLine, term)));
-    if (foldedOffset !== Infinity) return cutExcerpt(line, findSourceOffset(line, foldedOffset));
+    // splitByMatches folds each character separately, which is too slow for a whole body.
+    const offsets = foldedTerms.flatMap((term) => findWordStarts(foldedLine, term).slice(0, 1));
+    if (offsets.length > 0) return cutExcerpt(line, findSourceOffset(line, Math.min(...offsets)));
   }
   return null;
 }
