@@ -10,9 +10,11 @@ from braid.mime.structure import MimePart
 def get_part_tree(items: FetchItems) -> MimePart | None:
     """Returns None when the structure is of no use, so the caller parses the message itself."""
     try:
-        return _convert_part(items[b"BODYSTRUCTURE"], "")
+        root = _convert_part(items[b"BODYSTRUCTURE"], "")
     except (LookupError, TypeError, ValueError, RecursionError):
         return None
+    # Without an empty line after the header, servers count the body as part of the header.
+    return root if root.is_multipart or root.encoded_size > 0 else None
 
 
 # A structure is nested tuples whose length and types depend on the part and on the server.
@@ -21,7 +23,7 @@ def _convert_part(fields: Any, part_id: str) -> MimePart:
         return _convert_multipart(fields, part_id)
     mime_type = f"{_decode_token(fields[0])}/{_decode_token(fields[1])}"
     disposition, disposition_parameters = _read_disposition(fields, _get_md5_index(fields) + 1)
-    return MimePart(
+    part = MimePart(
         part_id=part_id or "1",
         mime_type=mime_type,
         parameters=_read_parameters(fields[2]),
@@ -31,6 +33,10 @@ def _convert_part(fields: Any, part_id: str) -> MimePart:
         disposition=disposition,
         disposition_parameters=disposition_parameters,
     )
+    # Dovecot reports no type for "text/plain charset=utf-8", which would hide the text.
+    if not (fields[0] and fields[1]) and not part.filename:
+        raise ValueError("An unnamed part has no type or no subtype.")
+    return part
 
 
 def _convert_multipart(fields: Any, part_id: str) -> MimePart:

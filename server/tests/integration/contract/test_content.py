@@ -84,6 +84,19 @@ def test_multipart_without_its_boundary_reads_as_text(client, other_client):
     assert (message.snippet, body.body_text) == ("Text", "Text")
 
 
+def test_content_type_without_a_semicolon_reads_as_text(client, other_client):
+    raw_message = b"Subject: a\r\nContent-Type: text/plain charset=utf-8\r\n\r\nText\r\n"
+    other_client.store_message(raw_message, NOW)
+    [message] = client.sync_mailbox().messages
+    assert client.fetch_message(message.uid, body_ref=message.body_ref).body_text == "Text"
+
+
+def test_body_that_directly_follows_the_header_is_read(client, other_client):
+    other_client.store_message(b"Subject: a\r\nHello there\r\n", NOW)
+    [message] = client.sync_mailbox().messages
+    assert client.fetch_message(message.uid, body_ref=message.body_ref).body_text == "Hello there"
+
+
 def test_message_past_the_depth_limit_does_not_spoil_its_page(client, other_client):
     other_client.deliver_message("plain", age_days=1)
     store_deeply_nested_message(other_client)
