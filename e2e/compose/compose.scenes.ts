@@ -34,13 +34,13 @@ scene('reply and forward', async ({ page, app, composer, capture }) => {
   await capture('compose-forward');
 });
 
-scene('partial quote', async ({ page, app, capture }) => {
+scene('partial quote', async ({ page, app, demo: _demo, capture }) => {
   await page.route('**/mail/message?*', (route) => route.abort());
   const [[messageId] = []] = await app.queryDatabase(
     'SELECT id FROM messages WHERE id NOT IN (SELECT message_id FROM message_bodies)',
   );
   await app.navigate(`/compose?mode=reply&messageId=${messageId}`);
-  await page.getByText('only its start is quoted').waitFor();
+  await page.getByText('Only the start of the original is quoted').waitFor();
   await capture('compose-partial-quote');
 });
 

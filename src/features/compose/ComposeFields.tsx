@@ -113,6 +113,7 @@ export function ComposeFields({
           )}
         </form.Field>
       </FieldRow>
+      {quote?.isPartial && <PartialQuoteNotice form={form} messageId={draft.replyToMessageId} />}
       <AttachmentNotice form={form} controls={attachments} />
       <form.Field name="body">
         {(field) => (
@@ -157,7 +158,6 @@ export function ComposeFields({
           onRemove={() => form.setFieldValue('quote', null)}
         />
       )}
-      {quote?.isPartial && <PartialQuoteNotice form={form} messageId={draft.replyToMessageId} />}
       <Pressable
         accessible={false}
         tabIndex={-1}

@@ -61,7 +61,13 @@ export function FromField({ form }: { form: ComposeForm }): ReactElement {
         style={styles.button}
       >
         {currentAccount && <AccountDot color={getAccountColor(currentAccount)} />}
-        <Text variant="subhead" weight="bold" numberOfLines={1} style={styles.address}>
+        <Text
+          variant="subhead"
+          weight="bold"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={styles.address}
+        >
           {sender.email}
         </Text>
         <ChevronsUpDown size={17} color={colors.textTertiary} />

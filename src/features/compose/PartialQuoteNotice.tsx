@@ -1,11 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { CloudOff, Download } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { useMailContext } from '@/hooks/useMailContext';
 import { loadReplyQuote } from '@/sync/drafts/createDraft';
 import { getStoredMessage } from '@/sync/reading/getStoredMessage';
+import { spacing } from '@/theme';
 
 import type { ComposeForm } from './useComposeForm';
 
@@ -26,15 +28,20 @@ export function PartialQuoteNotice({ form, messageId }: PartialQuoteNoticeProps)
     },
   });
 
-  if (isPending) return <Banner icon={Download} message="Downloading the original…" />;
+  if (isPending) {
+    return <Banner icon={Download} message="Downloading the original…" style={styles.banner} />;
+  }
   return (
     <Banner
       tone="warning"
       icon={CloudOff}
-      message="The original didn’t download, so only its start is quoted"
+      message="Only the start of the original is quoted"
+      style={styles.banner}
       action={
         messageId ? { label: 'Try again', onPress: () => downloadQuote(messageId) } : undefined
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginTop: spacing.md } });

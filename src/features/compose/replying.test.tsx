@@ -75,7 +75,7 @@ describe('a reply', () => {
   it('warns when the original does not download', async () => {
     await renderReplyWithoutBody();
 
-    expect(screen.getByText(/only its start is quoted/)).toBeOnTheScreen();
+    expect(screen.getByText('Only the start of the original is quoted')).toBeOnTheScreen();
   });
 
   it('marks a quoted snippet as shortened for the recipient', async () => {
