@@ -55,7 +55,13 @@ export function ScreenHeader({
       {onClose && <IconButton icon={X} label="Close" onPress={() => onClose()} />}
       <View style={styles.headerContent}>
         {children ?? (
-          <Text variant="title" role="heading" numberOfLines={1}>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.6}
+          >
             {title}
           </Text>
         )}

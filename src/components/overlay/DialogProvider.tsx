@@ -16,13 +16,16 @@ import {
   type ConfirmationLabels,
 } from './dialogContent';
 import { Sheet } from './Sheet';
+import type { SheetPanelProps } from './SheetPanel';
 
 interface DialogHeading {
   title: string;
   message?: string;
 }
 
-interface DialogOptions<Value> extends DialogHeading {
+type SheetOptions = DialogHeading & Pick<SheetPanelProps, 'isContentDraggable'>;
+
+interface DialogOptions<Value> extends SheetOptions {
   renderContent(resolve: (value: Value | null) => void): ReactNode;
 }
 
@@ -35,8 +38,9 @@ export interface Dialogs {
   present<Value>(options: DialogOptions<Value>): Promise<Value | null>;
 }
 
-interface Dialog extends DialogHeading {
+interface Dialog {
   id: number;
+  sheetOptions: SheetOptions;
   isOpen: boolean;
   content: ReactNode;
   dismiss(): void;
@@ -49,7 +53,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
   const latestDialog = useRef<Dialog | null>(null);
 
   const present = useCallback(
-    <Value,>({ renderContent, title, message }: DialogOptions<Value>) =>
+    <Value,>({ renderContent, ...sheetOptions }: DialogOptions<Value>) =>
       new Promise<Value | null>((resolvePromise) => {
         const id = (latestDialog.current?.id ?? 0) + 1;
         function resolve(value: Value | null): void {
@@ -60,8 +64,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
         latestDialog.current?.dismiss();
         latestDialog.current = {
           id,
-          title,
-          message,
+          sheetOptions,
           isOpen: true,
           content: renderContent(resolve),
           dismiss: () => resolve(null),
@@ -98,9 +101,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactElem
       {dialog && (
         <Sheet
           key={dialog.id}
+          {...dialog.sheetOptions}
           isOpen={dialog.isOpen}
-          title={dialog.title}
-          message={dialog.message}
           onClose={dialog.dismiss}
         >
           {dialog.content}

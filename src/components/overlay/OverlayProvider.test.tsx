@@ -1,6 +1,9 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { State, type PanGesture } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestHarness } from '@/testing/harness';
+import { actAndFlush } from '@/testing/mailList';
 import { renderHookWithProviders } from '@/testing/render';
 
 import { useDialogs } from './DialogProvider';
@@ -63,6 +66,57 @@ describe('dialogs', () => {
 
     expect(await first.outcome).toBe(false);
     expect(screen.getByText('Leave?')).toBeOnTheScreen();
+  });
+});
+
+describe('sheets', () => {
+  function openSheet(options = {}) {
+    const { dialogs } = renderOverlays();
+    return openDialog(() =>
+      dialogs.present({ title: 'Security', renderContent: () => null, ...options }),
+    );
+  }
+
+  function dragContentDown(finalState: State = State.END) {
+    return actAndFlush(() =>
+      fireGestureHandler<PanGesture>(getByGestureTestId('sheet-content-drag'), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, translationY: 200 },
+        { state: finalState, translationY: 200, velocityY: 0 },
+      ]),
+    );
+  }
+
+  it('closes after a drag on its content', async () => {
+    openSheet();
+
+    await dragContentDown();
+
+    expect(screen.queryByText('Security')).toBeNull();
+  });
+
+  it('stays open when the system cancels a drag', async () => {
+    openSheet();
+
+    await dragContentDown(State.CANCELLED);
+
+    expect(screen.getByText('Security')).toBeOnTheScreen();
+  });
+
+  it('ignores a drag on content that is not draggable', async () => {
+    openSheet({ isContentDraggable: false });
+
+    await dragContentDown();
+
+    expect(screen.getByText('Security')).toBeOnTheScreen();
+  });
+
+  it("closes on VoiceOver's escape gesture while Dismiss has the focus", async () => {
+    const { outcome } = openSheet();
+
+    await fireEventAsync(screen.getByRole('button', { name: 'Dismiss' }), 'accessibilityEscape');
+
+    expect(await outcome).toBeNull();
   });
 });
 

@@ -41,6 +41,8 @@ export interface SheetPanelProps {
   label?: string;
   /** Where content that overflows starts: 0 is its top and 1 its end. */
   initialScrollFraction?: number;
+  /** Pass false for content with a vertical drag of its own, such as a picker wheel. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
@@ -56,6 +58,7 @@ export function SheetPanel({
   message,
   label = title,
   initialScrollFraction = 0,
+  isContentDraggable = true,
   children,
 }: SheetPanelProps): ReactElement {
   const theme = useTheme();
@@ -105,9 +108,9 @@ export function SheetPanel({
     return Gesture.Pan()
       .activeOffsetY(8)
       .onUpdate((event) => dragOffset.set(Math.max(0, event.translationY)))
-      .onEnd((event) => {
+      .onEnd((event, isCompleted) => {
         const projectedOffset = projectPosition(event.translationY, event.velocityY);
-        if (projectedOffset > DISMISS_DISTANCE) scheduleOnRN(onClose);
+        if (isCompleted && projectedOffset > DISMISS_DISTANCE) scheduleOnRN(onClose);
         else dragOffset.set(withSpring(0, springs.settle));
       });
   }
@@ -128,6 +131,7 @@ export function SheetPanel({
   return (
     <View
       aria-hidden={!isOpen}
+      onAccessibilityEscape={() => onClose()}
       style={[styles.container, { paddingTop: insets.top + spacing.md }, !isOpen && styles.closing]}
     >
       <Animated.View style={[styles.scrim, { backgroundColor: colors.scrim }, scrimStyle]}>
@@ -141,7 +145,6 @@ export function SheetPanel({
       <Animated.View
         role="dialog"
         aria-label={label}
-        onAccessibilityEscape={onClose}
         onLayout={(event) => panelHeight.set(Math.max(1, event.nativeEvent.layout.height))}
         style={[styles.panel, { backgroundColor: colors.sheet }, panelStyle]}
       >
@@ -165,7 +168,9 @@ export function SheetPanel({
             style={styles.scrollView}
           >
             <GestureDetector
-              gesture={createDragGesture().enabled(!isScrollable)}
+              gesture={createDragGesture()
+                .withTestId('sheet-content-drag')
+                .enabled(isContentDraggable && !isScrollable)}
               touchAction="pan-y"
             >
               <View collapsable={false} style={[styles.content, { paddingBottom: bottomInset }]}>

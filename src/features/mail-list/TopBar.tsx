@@ -84,10 +84,12 @@ export function TopBar({
     .onUpdate((event) => {
       if (!isMotionReduced) titleOffset.set(dampOverdrag(event.translationX, 0, 0));
     })
-    .onEnd((event) => {
+    .onEnd((event, isCompleted) => {
       titleOffset.set(withSpring(0, springs.settle));
       const distance = projectPosition(event.translationX, event.velocityX);
-      if (Math.abs(distance) > SWIPE_DISTANCE) scheduleOnRN(cycleView, distance < 0 ? 1 : -1);
+      if (isCompleted && Math.abs(distance) > SWIPE_DISTANCE) {
+        scheduleOnRN(cycleView, distance < 0 ? 1 : -1);
+      }
     });
   const titleStyle = useAnimatedStyle(() => ({
     opacity: Math.max(0.3, 1 - Math.abs(titleOffset.get()) / SWIPE_DISTANCE),
