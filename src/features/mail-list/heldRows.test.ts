@@ -35,6 +35,14 @@ describe('useHeldRows in a scrolled list', () => {
     expect(list.getState()).toEqual({ ids: ['a', 'b', 'c'], newRowCount: 1 });
   });
 
+  it('withholds a new thread that was already read on another device', () => {
+    const list = renderScrolledList();
+
+    list.update([buildRow('new', 40, 0), A, B, C]);
+
+    expect(list.getState()).toEqual({ ids: ['a', 'b', 'c'], newRowCount: 1 });
+  });
+
   it('withholds new mail that sorts between rows', () => {
     const list = renderScrolledList();
 

@@ -21,20 +21,24 @@ function releaseRows(rows: ThreadListItem[]): HeldRows {
 /** Applies `rows` so that new mail moves no row of `previous`. Older pages are appended as usual. */
 export function holdNewRows(rows: ThreadListItem[], previous: HeldRows): HeldRows {
   const sortDates = new Map(previous.sortDates);
-  const lastRow = previous.visibleRows[previous.visibleRows.length - 1];
-  const oldestDate = (lastRow && sortDates.get(lastRow.id)) ?? Infinity;
+  const getSortDate = (row: ThreadListItem): number => sortDates.get(row.id) ?? 0;
+  const visibleDates = previous.visibleRows.map(getSortDate);
+  const newestDate = visibleDates[0] ?? Infinity;
+  const oldestDate = visibleDates.at(-1) ?? Infinity;
 
+  // A read row between the visible rows is older mail from a sync, so it is not withheld.
   for (const row of rows) {
-    const isNewMail = row.unreadCount > 0 && row.date > oldestDate;
+    const isNewMail = row.date > (row.unreadCount > 0 ? oldestDate : newestDate);
     if (!sortDates.has(row.id) && !isNewMail) sortDates.set(row.id, row.date);
   }
 
-  const getSortDate = (row: ThreadListItem): number => sortDates.get(row.id) ?? 0;
+  const hasNewMail = (row: ThreadListItem): boolean =>
+    !sortDates.has(row.id) || (row.unreadCount > 0 && row.date > getSortDate(row));
   return {
     visibleRows: rows
       .filter((row) => sortDates.has(row.id))
       .sort((first, second) => getSortDate(second) - getSortDate(first)),
-    newRowCount: rows.filter((row) => row.unreadCount > 0 && row.date > getSortDate(row)).length,
+    newRowCount: rows.filter(hasNewMail).length,
     sortDates,
   };
 }
