@@ -3,6 +3,7 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { ListCell } from '@/components/ListCell';
 import { useBottomBarInset } from '@/components/Screen';
 import { SwipeableThreadRow } from '@/components/thread/SwipeableThreadRow';
 import { useThreadListContext } from '@/components/thread/ThreadListProvider';
@@ -98,6 +99,7 @@ export function ThreadListView({
         renderItem={renderEntry}
         keyExtractor={getEntryKey}
         getItemType={getEntryType}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={header}
         ListFooterComponent={<ListFooter list={list} />}
         refreshControl={refreshControl}
