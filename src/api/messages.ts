@@ -9,6 +9,7 @@ import { runTransfer } from './transfer';
 import type { Schemas } from './types';
 
 export type MessageBodyResponse = Schemas['MessageBody'];
+export type AttachedMessage = Schemas['AttachedMessage'];
 export type DownloadOptions = Partial<Pick<TransferOptions, 'signal' | 'onProgress'>>;
 
 type MessageQuery = paths['/mail/message']['get']['parameters']['query'];
@@ -22,6 +23,14 @@ export function requestMessageBody(
   query: MessageQuery,
 ): Promise<MessageBodyResponse> {
   return readData(gateway.GET('/mail/message', { headers, params: { query } }));
+}
+
+export function requestAttachedMessage(
+  gateway: GatewayClient,
+  headers: AuthorizationHeaders,
+  query: AttachmentQuery,
+): Promise<AttachedMessage> {
+  return readData(gateway.GET('/mail/attached-message', { headers, params: { query } }));
 }
 
 /** Streams an attachment to `path`. */

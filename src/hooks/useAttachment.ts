@@ -4,6 +4,10 @@ import { useEffect, useRef, useState } from 'react';
 import { findAttachment } from '@/db/attachments';
 import type { Attachment } from '@/db/schema/messages';
 import { downloadAttachment } from '@/sync/reading/downloadAttachment';
+import {
+  loadAttachedMessage,
+  type LoadedAttachedMessage,
+} from '@/sync/reading/loadAttachedMessage';
 
 import { useMailContext } from './useMailContext';
 
@@ -28,6 +32,14 @@ export function useAttachmentFile(attachmentId: string): UseQueryResult<Attachme
       const path = await downloadAttachment(context, attachmentId, { signal });
       return { attachment, uri: context.services.files.getUri(path) };
     },
+  });
+}
+
+export function useAttachedMessage(attachment: Attachment): UseQueryResult<LoadedAttachedMessage> {
+  const context = useMailContext();
+  return useQuery({
+    queryKey: ['attachedMessage', attachment.id],
+    queryFn: () => loadAttachedMessage(context, attachment),
   });
 }
 

@@ -1,16 +1,19 @@
 """Reading a message whose raw bytes are at hand."""
 
 import base64
+from collections.abc import Iterable
 from dataclasses import dataclass
 
 from braid.errors import ErrorCode, GatewayError
 from braid.mime.body import build_message_body
 from braid.mime.headers import MessageHeaders, parse_headers
+from braid.mime.limits import MAX_MESSAGE_BYTES, check_size
 from braid.mime.raw_message import SplitMessage, split_header_block, split_message
 from braid.mime.selection import PartSelection, find_part, select_parts
 from braid.mime.snippets import build_snippet
 from braid.mime.structure import MimePart
 from braid.mime.transfer_encoding import decode_transfer_encoding
+from braid.models.attached_message import AttachedMessage
 from braid.models.message import Address, BodyAttachment, MessageBody
 
 
@@ -66,6 +69,24 @@ def parse_message_body(
     raw_message: bytes, *, include_attachment_content: bool = False
 ) -> MessageBody:
     return _build_body(split_message(raw_message), include_attachment_content)
+
+
+def parse_attached_message(chunks: Iterable[bytes]) -> AttachedMessage:
+    """Stops reading `chunks` and raises SIZE_LIMIT_EXCEEDED past MAX_MESSAGE_BYTES."""
+    content = bytearray()
+    for chunk in chunks:
+        content += chunk
+        check_size("message size", len(content), MAX_MESSAGE_BYTES)
+    message = split_message(bytes(content))
+    headers = parse_headers(message.header_block)
+    return AttachedMessage(
+        subject=headers.subject,
+        sender=headers.sender,
+        to=headers.to,
+        cc=headers.cc,
+        date=headers.date,
+        body=_build_body(message, include_attachment_content=False),
+    )
 
 
 def extract_attachment(raw_message: bytes, part_id: str) -> bytes:
