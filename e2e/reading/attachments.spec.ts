@@ -1,4 +1,5 @@
 import { expect } from '../support/test';
+import { ATTACHED_MESSAGE } from './attachedMessage';
 import { test } from './Conversation';
 import { PNG_CONTENT } from './images';
 
@@ -75,3 +76,12 @@ test(
     await expect(page.getByTestId('zoomable-image')).toBeVisible();
   },
 );
+
+test('an attached message opens', { tag: '@reading' }, async ({ page, conversation }) => {
+  await conversation.openThread({ attachments: [ATTACHED_MESSAGE] });
+
+  await conversation.getButton(/^Booking\.eml/).click();
+
+  const attachedBody = page.getByTitle('Message body').last().contentFrame();
+  await expect(attachedBody.getByText('Ring the blue door')).toBeVisible();
+});

@@ -31,6 +31,12 @@ function buildTrackingHtml({ url }: ImageServer): string {
     <style>@import "${url}/import"; @font-face { font-family: A; src: url(${url}/font) }</style>
     <p style="font-family: A; background: url(${url}/background)">Offers</p>
     <img src="${url}/image" srcset="${url}/srcset 2x"><video poster="${url}/poster"></video>
+    <table background="${url}/table"><tr><td style="background: image-set('${url}/set' 1x)">A</table>
+    <ul style="list-style: \\75rl(${url}/escape); cursor: url(${url}/cursor), auto"><li>B</ul>
+    <style>p::after { content: url(${url}/content) } li { mask: url(${url}/mask) }</style>
+    <svg><image href="${url}/svg" /></svg><input type="image" src="${url}/input">
+    <object data="${url}/object"></object><noscript><img src="${url}/noscript"></noscript>
+    <meta http-equiv="refresh" content="0; url=${url}/refresh"><link rel="prefetch" href="${url}/prefetch">
     <iframe src="${url}/frame"></iframe><script>fetch('${url}/script')</script>`;
 }
 
@@ -118,6 +124,15 @@ test.describe('bodies', { tag: '@reading' }, () => {
     await expect(conversation.body.getByText('Lunch?')).toBeInViewport();
   });
 
+  test('shows a reply typed inside an Outlook history', async ({ conversation }) => {
+    await conversation.openThread(
+      { text: 'Lunch?', seen: true },
+      { text: 'Hi.\n\nFrom: Ann\nSent: Monday\n\nLunch? Gladly.' },
+    );
+
+    await expect(conversation.body.getByText('Gladly.')).toBeVisible();
+  });
+
   test('loads the body when the phone comes online', async ({ page, app, user, conversation }) => {
     await conversation.deliverThread([{ text: 'See you there' }]);
     await app.addAccount(user);
@@ -180,6 +195,16 @@ test.describe('links', { tag: '@reading' }, () => {
     await touch.tap(conversation.body.getByRole('link'));
 
     await expect(page.getByRole('textbox', { name: 'Subject' })).toHaveValue('Order');
+  });
+
+  test('scrolls to the target of a fragment link', async ({ touch, conversation }) => {
+    await conversation.openThread({
+      html: '<a href="#terms">Go</a><div style="height:3000px"></div><p id="terms">Terms</p>',
+    });
+
+    await touch.tap(conversation.body.getByRole('link'));
+
+    await expect(conversation.body.getByText('Terms')).toBeInViewport();
   });
 
   test('passes tel: to the system', async ({ app, touch, conversation }) => {

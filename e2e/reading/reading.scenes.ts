@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { scene } from '../support/scenes';
+import { ATTACHED_MESSAGE } from './attachedMessage';
 
 async function openThread(page: Page, subject: string): Promise<void> {
   await page.getByTestId('thread-row').filter({ hasText: subject }).first().click();
@@ -47,4 +48,14 @@ scene('message kinds', async ({ page, app, demo: _demo, capture }) => {
   await app.setOnline(false);
   await openThread(page, 'Dinner on Saturday?');
   await capture('conversation-offline');
+});
+
+scene('attached message', async ({ page, app, user, capture }) => {
+  await user.addMessage({ subject: 'Fwd: Booking', attachments: [ATTACHED_MESSAGE] });
+  await app.addAccount(user);
+  await openThread(page, 'Fwd: Booking');
+
+  await pressButton(page, /^Booking\.eml/);
+  await page.getByTitle('Message body').nth(1).contentFrame().getByText('Check-in').waitFor();
+  await capture('attached-message');
 });

@@ -30,6 +30,14 @@ export function useMessageBody(messageId: string): UseQueryResult<StoredMessageB
   return query;
 }
 
+/** Returns the body once it has downloaded; undefined until then, on failure and without an id. */
+export function useOptionalMessageBody(
+  messageId: string | undefined,
+): StoredMessageBody | undefined {
+  const query = getBodyQuery(useMailContext(), messageId ?? '');
+  return useQuery({ ...query, enabled: messageId !== undefined }).data;
+}
+
 /** Downloads the bodies beside `messageIds[index]`, once that message's own body has arrived. */
 export function useNeighborPrefetch(messageIds: string[], index: number): void {
   const context = useMailContext();

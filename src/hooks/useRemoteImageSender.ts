@@ -19,7 +19,7 @@ export function useRemoteImageSender(
 ): RemoteImageSender {
   const { db, changes } = useMailContext();
   const sender = { accountId: message.accountId, email: message.senderEmail };
-  const { data } = useQuery({
+  const { data, isError } = useQuery({
     queryKey: [TOPIC, sender],
     queryFn: () => isRemoteImageSender(db, sender),
   });
@@ -29,5 +29,5 @@ export function useRemoteImageSender(
     changes.emit(TOPIC);
   }
 
-  return { isAllowed: data, setIsAllowed };
+  return { isAllowed: isError ? false : data, setIsAllowed };
 }

@@ -41,6 +41,9 @@ export function Conversation({
     initialMessageId,
   );
   const message = messages[index] as ThreadMessage;
+  const parent = messages.find(
+    ({ messageIdHeader }) => messageIdHeader !== null && messageIdHeader === message.inReplyTo,
+  );
   const actions = useConversationActions(thread, message, mailboxId);
   useNeighborPrefetch(
     messages.map(({ id }) => id),
@@ -71,6 +74,7 @@ export function Conversation({
         key={message.id}
         thread={thread}
         message={message}
+        parentId={parent?.id}
         previousMessage={messages[index - 1]}
         nextMessage={messages[index + 1]}
         entryStep={entryStep}

@@ -8,16 +8,8 @@ import type { Message } from '@/db/schema/messages';
 import type { Address } from '@/lib/mailTypes';
 import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/theme';
 
+import { formatFullDate } from './formatFullDate';
 import { getSender } from './messageAddresses';
-
-const fullDateFormat = new Intl.DateTimeFormat(undefined, {
-  weekday: 'short',
-  year: 'numeric',
-  month: 'long',
-  day: 'numeric',
-  hour: 'numeric',
-  minute: '2-digit',
-});
 
 function DetailRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
@@ -89,7 +81,7 @@ export function MessageDetails({ message }: { message: Message }): ReactElement 
       <DetailRow label="Date">
         <View style={styles.value}>
           <Text variant="footnote" weight="semibold" selectable>
-            {fullDateFormat.format(message.date)}
+            {formatFullDate(message.date)}
           </Text>
         </View>
       </DetailRow>

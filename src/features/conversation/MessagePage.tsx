@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type Animated from 'react-native-reanimated';
 
 import type { ThreadMessage } from '@/db/threads';
 import { useOwnAddresses } from '@/hooks/useOwnAddresses';
@@ -16,9 +17,13 @@ import { MessagePager } from './MessagePager';
 import type { Step } from './messageSwipe';
 import { ThreadTitle } from './ThreadTitle';
 
+/** An inline image of this size is a photo and not a logo, so it also gets a chip to share it. */
+const MIN_PHOTO_BYTES = 100 * 1024;
+
 interface MessagePageProps {
   thread: ThreadListItem;
   message: ThreadMessage;
+  parentId: string | undefined;
   previousMessage: ThreadMessage | undefined;
   nextMessage: ThreadMessage | undefined;
   entryStep: Step | null;
@@ -28,6 +33,7 @@ interface MessagePageProps {
 export function MessagePage({
   thread,
   message,
+  parentId,
   previousMessage,
   nextMessage,
   entryStep,
@@ -35,7 +41,10 @@ export function MessagePage({
 }: MessagePageProps): ReactElement {
   const ownAddresses = useOwnAddresses();
   const [isBodyInteracting, setIsBodyInteracting] = useState(false);
-  const files = message.attachments.filter((attachment) => !attachment.isInline);
+  const scrollRef = useRef<Animated.ScrollView>(null);
+  const files = message.attachments.filter(
+    ({ isInline, sizeBytes }) => !isInline || sizeBytes >= MIN_PHOTO_BYTES,
+  );
 
   function describeNeighbor(neighbor: ThreadMessage | undefined): string | null {
     if (!neighbor) return null;
@@ -51,11 +60,17 @@ export function MessagePage({
       nextLabel={describeNeighbor(nextMessage)}
       entryStep={entryStep}
       isSwipeEnabled={!isBodyInteracting}
+      scrollRef={scrollRef}
       onStep={onStep}
     >
       <ThreadTitle thread={thread} />
       <MessageHeader message={message} />
-      <MessageBody message={message} onInteractionChange={setIsBodyInteracting} />
+      <MessageBody
+        message={message}
+        parentId={parentId}
+        scrollRef={scrollRef}
+        onInteractionChange={setIsBodyInteracting}
+      />
       {files.length > 0 && (
         <View style={styles.files}>
           {files.map((attachment) => (

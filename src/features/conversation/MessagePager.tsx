@@ -1,5 +1,5 @@
 import { ChevronDown, ChevronUp } from 'lucide-react-native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -39,6 +39,7 @@ interface MessagePagerProps {
   /** The step that led to this message, which it slides in from. */
   entryStep: Step | null;
   isSwipeEnabled: boolean;
+  scrollRef: RefObject<Animated.ScrollView | null>;
   onStep(step: Step): void;
   children: ReactNode;
 }
@@ -49,6 +50,7 @@ export function MessagePager({
   nextLabel,
   entryStep,
   isSwipeEnabled,
+  scrollRef,
   onStep,
   children,
 }: MessagePagerProps): ReactElement {
@@ -89,6 +91,7 @@ export function MessagePager({
       <Animated.View style={[styles.fill, pageStyle]}>
         <GestureDetector gesture={scrollGesture} touchAction="pan-y">
           <Animated.ScrollView
+            ref={scrollRef}
             // In a thread the pull replaces the bounce; both would move the page twice.
             bounces={!hasPrevious && !hasNext}
             overScrollMode="never"

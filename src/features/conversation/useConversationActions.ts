@@ -62,11 +62,11 @@ export function useConversationActions(
   );
 
   function compose(mode: 'reply' | 'replyAll' | 'forward'): void {
-    router.push({ pathname: '/compose', params: { mode, messageId: message.id } });
+    router.navigate({ pathname: '/compose', params: { mode, messageId: message.id } });
   }
 
   function editDraft(): void {
-    router.push({ pathname: '/compose', params: { serverDraftMessageId: message.id } });
+    router.navigate({ pathname: '/compose', params: { serverDraftMessageId: message.id } });
   }
 
   /** Builds an action that returns to the list, unless the user cancels it. */

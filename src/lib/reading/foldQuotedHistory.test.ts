@@ -45,12 +45,35 @@ it.each([
   ['an inline reply', 'See below.\nAnn wrote:\n> Lunch?\nYes.'],
   ['a reply below the quote', 'On Monday, Ann wrote:\n> Lunch?\n\nYes.'],
   ['a message that is only a quote', 'On Monday, Ann wrote:\n> Lunch?'],
+  ['announced replies in a history', 'Answers inline.\nFrom: Ann\nSent: Monday\nLunch? Yes.'],
+  ['announced replies in a quote', 'My comments are below.\n> Lunch? Yes.'],
   ['a forward', 'Look.\n---------- Forwarded message ---------\nFrom: Ann\nDate: Monday\nHi'],
   ['replies between quotes after a header block', 'Hi.\nFrom: Ann\nSent: Monday\n> Lunch?\nYes.'],
 ])('leaves %s as it is', (_name, text) => {
   const html = convertPlainTextToHtml(text);
 
   expect(foldQuotedHistory(html)).toBe(html);
+});
+
+describe('an Outlook history whose parent message is known', () => {
+  const PARENT_HTML =
+    '<p>Is Q&amp;A on <a href="https://a.test/">Friday</a>?</p><p>Who speaks?</p>';
+
+  function isFolded(history: string): boolean {
+    const text = `Hi.\n__________\nFrom: Ann\nSent: Monday\nSubject: Plan\n\n${history}`;
+    return foldQuotedHistory(convertPlainTextToHtml(text), () => PARENT_HTML).includes('<details');
+  }
+
+  it('folds when it only repeats the parent', () => {
+    expect(isFolded('Is Q&A on\nFriday<https://a.test/>? Who speaks?')).toBe(true);
+  });
+
+  it.each([
+    ['after a question', 'Is Q&A on Friday? Yes\nWho speaks?'],
+    ['on its own line', 'Is Q&A on Friday?\nBob: yes\nWho speaks?'],
+  ])('stays visible with a reply %s', (_name, history) => {
+    expect(isFolded(history)).toBe(false);
+  });
 });
 
 it('keeps a quote visible when an image answers it', () => {

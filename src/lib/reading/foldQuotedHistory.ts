@@ -6,6 +6,7 @@ import {
   type DocumentLines,
   type LineRange,
 } from './documentLines';
+import { announcesInlineReplies, hasInsertedText } from './inlineReplies';
 
 export const FOLD_CLASS = 'braid-fold';
 
@@ -28,7 +29,7 @@ const MAX_HEADER_LINE_COUNT = 4;
 const TABLE_STRUCTURE_TAG = /^(?:table|thead|tbody|tfoot|tr)$/;
 
 /** Outlook and its imitators do not mark the history: it is all that follows a header block. */
-function findHeaderedHistory(lines: DocumentLine[]): LineRange[] {
+function findHeaderedHistory(lines: DocumentLine[]): LineRange | null {
   const index = lines.findIndex(({ text, isQuoted }, lineIndex) => {
     if (isQuoted) return false;
     if (ORIGINAL_MESSAGE_LINE.test(text)) return true;
@@ -40,9 +41,9 @@ function findHeaderedHistory(lines: DocumentLine[]): LineRange[] {
   const isMarked = lines
     .slice(index, index + 2 * MAX_HEADER_LINE_COUNT)
     .some((line) => line.isQuoted);
-  if (index < 0 || isMarked) return [];
+  if (index < 0 || isMarked) return null;
   const hasRule = RULE_LINE.test(lines[index - 1]?.text ?? '');
-  return [{ first: hasRule ? index - 1 : index, last: lines.length - 1 }];
+  return { first: hasRule ? index - 1 : index, last: lines.length - 1 };
 }
 
 /** Returns how many lines before `quoteIndex` say "On Monday, Ann wrote:". */
@@ -93,14 +94,25 @@ function findSiblings({ lines, ranges }: DocumentLines, range: LineRange): Child
 
 /**
  * Wraps the quoted history at the end of sanitized `html` in a closed `details` element.
- * A quote that the sender's own text follows, or that is the whole message, stays visible.
+ * A quote stays visible if it is the whole message or may hold the sender's own text.
+ * `getParentHtml` returns the body of the message that `html` replies to, where that is known.
  */
-export function foldQuotedHistory(html: string): string {
+export function foldQuotedHistory(html: string, getParentHtml?: () => string): string {
   const document = parseDocumentLines(html);
   const { lines } = document;
   if (lines.some((line) => !line.isQuoted && FORWARD_LINE.test(line.text))) return html;
 
-  const siblings = [...findHeaderedHistory(lines), ...findTrailingQuote(lines)]
+  const history = findHeaderedHistory(lines);
+  if (history && getParentHtml) {
+    const parentLines = parseDocumentLines(getParentHtml()).lines;
+    if (hasInsertedText(lines.slice(history.first), parentLines)) return html;
+  }
+
+  const ranges = [...(history ? [history] : []), ...findTrailingQuote(lines)];
+  const ownLines = lines.slice(0, ranges[0]?.first ?? 0).filter((line) => !line.isQuoted);
+  if (announcesInlineReplies(ownLines)) return html;
+
+  const siblings = ranges
     .filter((range) => range.first > 0)
     .map((range) => findSiblings(document, range))
     .find((nodes) => nodes.length > 0);

@@ -39,6 +39,12 @@ it('has no chip for an inline image', async () => {
   expect(screen.queryByText('Deck.pdf')).not.toBeOnTheScreen();
 });
 
+it('has a chip for an inline photo', async () => {
+  await openMessage({ filename: 'Beach.jpg', isInline: true, sizeBytes: 2_000_000 });
+
+  expect(screen.getByText('Beach.jpg')).toBeOnTheScreen();
+});
+
 it('shows the progress of a download', async () => {
   const { onProgress } = await startEndlessDownload();
 

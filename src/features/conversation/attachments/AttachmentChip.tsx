@@ -13,7 +13,7 @@ import { useServices } from '@/services/ServicesProvider';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { describeLoadFailure } from '../loadFailure';
-import { getAttachmentType, isPdf, isViewableImage } from './attachmentTypes';
+import { getAttachmentType, isMessage, isPdf, isViewableImage } from './attachmentTypes';
 import { ProgressRing } from './ProgressRing';
 import { useShareFile } from './useShareFile';
 
@@ -31,7 +31,8 @@ export function AttachmentChip({ attachment }: { attachment: Attachment }): Reac
   const { label, icon: Icon, hue } = getAttachmentType(mimeType);
   const name = getAttachmentName(attachment);
   const size = formatFileSize(sizeBytes);
-  const hasPreview = isViewableImage(mimeType) || (isPdf(mimeType) && DocumentView !== null);
+  const hasPreview =
+    isMessage(mimeType) || isViewableImage(mimeType) || (isPdf(mimeType) && DocumentView !== null);
 
   function presentFile(uri: string | null): void {
     // A download that ends while the user writes a reply must not cover it.

@@ -9,14 +9,14 @@ import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useAttachmentFile, type AttachmentFile } from '@/hooks/useAttachment';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useIsOnline } from '@/hooks/useSyncStatus';
 import { getAttachmentName } from '@/lib/attachmentNames';
 import { formatFileSize } from '@/lib/formatFileSize';
 import { useServices } from '@/services/ServicesProvider';
 import { radius, spacing } from '@/theme';
 
-import { describeLoadFailure } from '../loadFailure';
-import { isPdf, isViewableImage } from './attachmentTypes';
+import { AttachedMessageView } from './AttachedMessageView';
+import { isMessage, isPdf, isViewableImage } from './attachmentTypes';
+import { FileFailure } from './FileFailure';
 import { useShareFile } from './useShareFile';
 import { ZoomableImage } from './ZoomableImage';
 
@@ -29,6 +29,7 @@ function LoadedAttachment({ attachment, uri }: AttachmentFile): ReactElement {
   const share = (): void => shareFile(uri, attachment.mimeType);
 
   function renderPreview(): ReactElement {
+    if (isMessage(attachment.mimeType)) return <AttachedMessageView attachment={attachment} />;
     if (isPdf(attachment.mimeType) && DocumentView) return <DocumentView uri={uri} />;
     if (isViewableImage(attachment.mimeType) && !isImageDamaged) {
       const onError = (): void => setIsImageDamaged(true);
@@ -65,15 +66,10 @@ function LoadedAttachment({ attachment, uri }: AttachmentFile): ReactElement {
 export function AttachmentScreen({ attachmentId }: { attachmentId: string }): ReactElement {
   const { data: file, error, refetch } = useAttachmentFile(attachmentId);
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
   if (file) return <LoadedAttachment {...file} />;
 
   function renderStatus(): ReactElement {
-    if (error) {
-      const { recovery, ...failure } = describeLoadFailure(error, isOnline, 'file');
-      const action = recovery ? { label: 'Retry', onPress: () => void refetch() } : undefined;
-      return <EmptyState {...failure} tone="warning" action={action} />;
-    }
+    if (error) return <FileFailure error={error} onRetry={() => void refetch()} />;
     if (file === null) {
       return (
         <EmptyState icon={FileX} title="This file is gone" message="Its message was deleted." />

@@ -45,3 +45,7 @@ export function isViewableImage(mimeType: string): boolean {
 export function isPdf(mimeType: string): boolean {
   return mimeType === 'application/pdf';
 }
+
+export function isMessage(mimeType: string): boolean {
+  return mimeType === 'message/rfc822' || mimeType === 'message/global';
+}

@@ -1,5 +1,12 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { useServices } from '@/services/ServicesProvider';
 import { maxFontScale, radius, spacing, typography, useTheme } from '@/theme';
@@ -7,6 +14,7 @@ import { maxFontScale, radius, spacing, typography, useTheme } from '@/theme';
 import { PAGE_MARGIN } from '../layout';
 import { DOCUMENT_SCRIPT, type DocumentEvent } from './documentScript';
 import { buildMessageDocument, type MessageContent } from './messageDocument';
+import { useOpenLink } from './useOpenLink';
 
 interface BodyDocumentProps {
   content: MessageContent;
@@ -14,8 +22,11 @@ interface BodyDocumentProps {
   allowsRemoteContent: boolean;
   /** Shown until the document has reported its height. */
   placeholder: ReactNode;
-  onLinkPress(url: string, text: string): void;
-  onInteractionChange(isActive: boolean): void;
+  /** The account that a `mailto:` link composes from. */
+  accountId: string;
+  /** The scroll view whose content this component's parent starts at the top of. */
+  scrollRef: RefObject<ScrollView | null>;
+  onInteractionChange?(isActive: boolean): void;
 }
 
 /** The web view is as tall as its document, so the page around it does all vertical scrolling. */
@@ -24,12 +35,15 @@ export function BodyDocument({
   fontFaces,
   allowsRemoteContent,
   placeholder,
-  onLinkPress,
+  accountId,
+  scrollRef,
   onInteractionChange,
 }: BodyDocumentProps): ReactElement {
   const { HtmlView } = useServices();
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
+  const openLink = useOpenLink(accountId);
+  const offsetYRef = useRef(0);
   const [height, setHeight] = useState<number | null>(null);
 
   const fontSize = typography.body.fontSize * Math.min(fontScale, maxFontScale.content);
@@ -41,12 +55,13 @@ export function BodyDocument({
   function handleMessage(data: string): void {
     const event = JSON.parse(data) as DocumentEvent;
     if (event.type === 'layout') setHeight(event.height);
-    else if (event.type === 'interaction') onInteractionChange(event.isActive);
-    else onLinkPress(event.url, event.text);
+    else if (event.type === 'interaction') onInteractionChange?.(event.isActive);
+    else if (event.type === 'link') openLink(event.url, event.text);
+    else scrollRef.current?.scrollTo({ y: offsetYRef.current + event.offsetY });
   }
 
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => (offsetYRef.current = nativeEvent.layout.y)}>
       {height === null && placeholder}
       <View
         style={[
@@ -59,7 +74,7 @@ export function BodyDocument({
           injectedScript={DOCUMENT_SCRIPT}
           height={height ?? 1}
           onMessage={handleMessage}
-          onLinkPress={(url) => onLinkPress(url, '')}
+          onLinkPress={(url) => openLink(url, '')}
         />
       </View>
     </View>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { sql } from 'drizzle-orm';
 
 import type { MessageSummary } from '@/api/types';
 import { setRemoteImageSender } from '@/db/remoteImageSenders';
@@ -32,6 +33,16 @@ describe('loading', () => {
     await renderConversation(harness, threadId);
 
     expect(screen.getByText('See you there')).toBeOnTheScreen();
+  });
+
+  it('shows the body when the remembered senders cannot be read', async () => {
+    const harness = createHarness();
+    const { threadId } = await harness.addThread([{ snippet: 'See you there' }]);
+    await harness.context.db.run(sql`DROP TABLE remote_image_senders`);
+
+    await renderConversation(harness, threadId);
+
+    expect(await screen.findByTestId('document')).toHaveTextContent(/See you there/);
   });
 
   it('shows the body after Retry', async () => {
@@ -125,6 +136,15 @@ describe('links', () => {
     await pressControl('Cancel');
 
     expect(openInBrowser).not.toHaveBeenCalled();
+  });
+
+  it('open one Compose for a double tap on mailto:', async () => {
+    const url = 'mailto:ann@example.test';
+    await pressLink(url, 'Ann');
+
+    await postDocumentEvent({ type: 'link', url, text: 'Ann' });
+
+    expect(screen.getAllByTestId('parameters', { includeHiddenElements: true })).toHaveLength(1);
   });
 
   it('open Compose for mailto:', async () => {

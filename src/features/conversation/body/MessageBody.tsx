@@ -1,9 +1,9 @@
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, type ReactElement, type RefObject } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { ThreadMessage } from '@/db/threads';
-import { useMessageBody } from '@/hooks/useMessageBody';
+import { useMessageBody, useOptionalMessageBody } from '@/hooks/useMessageBody';
 
 import { PAGE_MARGIN } from '../layout';
 import { BodyDocument } from './BodyDocument';
@@ -12,21 +12,31 @@ import { BodyPlaceholder } from './BodyPlaceholder';
 import { prepareContent } from './messageDocument';
 import { RemoteImagesBanner } from './RemoteImagesBanner';
 import { useFontFaces } from './useFontFaces';
-import { useOpenLink } from './useOpenLink';
 import { useRemoteImages } from './useRemoteImages';
 
 interface MessageBodyProps {
   message: ThreadMessage;
+  /** The message that `message` replies to. */
+  parentId: string | undefined;
+  scrollRef: RefObject<ScrollView | null>;
   onInteractionChange(isActive: boolean): void;
 }
 
-export function MessageBody({ message, onInteractionChange }: MessageBodyProps): ReactElement {
+export function MessageBody({
+  message,
+  parentId,
+  scrollRef,
+  onInteractionChange,
+}: MessageBodyProps): ReactElement {
   const { id, accountId, subject, snippet } = message;
   const { data: body, error, refetch } = useMessageBody(id);
   const fontFaces = useFontFaces();
   const images = useRemoteImages(message);
-  const openLink = useOpenLink(accountId);
-  const content = useMemo(() => body && prepareContent(body, subject), [body, subject]);
+  const parentBody = useOptionalMessageBody(body && parentId);
+  const content = useMemo(
+    () => body && prepareContent(body, subject, parentBody),
+    [body, subject, parentBody],
+  );
 
   if (error) {
     return (
@@ -54,7 +64,8 @@ export function MessageBody({ message, onInteractionChange }: MessageBodyProps):
         fontFaces={fontFaces}
         allowsRemoteContent={images.areLoaded}
         placeholder={placeholder}
-        onLinkPress={openLink}
+        accountId={accountId}
+        scrollRef={scrollRef}
         onInteractionChange={onInteractionChange}
       />
     </>

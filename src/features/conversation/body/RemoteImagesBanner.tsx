@@ -7,17 +7,19 @@ import { Banner } from '@/components/Banner';
 import { PAGE_MARGIN } from '../layout';
 import type { RemoteImages } from './useRemoteImages';
 
+export function BlockedImagesBanner({ onLoad }: { onLoad(): void }): ReactElement {
+  return (
+    <Banner
+      icon={ImageOff}
+      message="Images are off"
+      action={{ label: 'Load images', onPress: onLoad }}
+      style={styles.banner}
+    />
+  );
+}
+
 export function RemoteImagesBanner({ images }: { images: RemoteImages }): ReactElement | null {
-  if (!images.areLoaded) {
-    return (
-      <Banner
-        icon={ImageOff}
-        message="Images are off"
-        action={{ label: 'Load images', onPress: images.load }}
-        style={styles.banner}
-      />
-    );
-  }
+  if (!images.areLoaded) return <BlockedImagesBanner onLoad={images.load} />;
   if (!images.canRememberSender) return null;
   return (
     <Banner

@@ -3,9 +3,11 @@ export type DocumentEvent =
   | { type: 'layout'; height: number }
   /** `isActive` is true while the document is zoomed or has a selection, and so needs drags. */
   | { type: 'interaction'; isActive: boolean }
+  /** A link to a `#fragment` was pressed. `offsetY` is its target's position in the document. */
+  | { type: 'anchor'; offsetY: number }
   | { type: 'link'; url: string; text: string };
 
-/** Lightens dark text and dims light grounds, and keeps their hues, which may carry meaning. */
+/** Lightens dark text and dims light backgrounds, and keeps their hues, which may carry meaning. */
 const ADAPT_COLORS = `
   function parseColor(value) {
     const [red, green, blue, alpha = 1] = (value.match(/[\\d.]+/g) || []).map(Number);
@@ -17,17 +19,17 @@ const ADAPT_COLORS = `
     const elements = [document.body, ...content.querySelectorAll('*')];
     const styles = elements.map((element) => {
       const { color, backgroundColor } = getComputedStyle(element);
-      return { element, ink: parseColor(color), ground: parseColor(backgroundColor) };
+      return { element, textColor: parseColor(color), background: parseColor(backgroundColor) };
     });
-    for (const { element, ink, ground } of styles) {
-      if (ink.brightness < 0.55) {
-        const isGray = Math.max(...ink.channels) - Math.min(...ink.channels) < 40;
+    for (const { element, textColor, background } of styles) {
+      if (textColor.brightness < 0.55) {
+        const isGray = Math.max(...textColor.channels) - Math.min(...textColor.channels) < 40;
         const lighten = (channel) => (isGray ? Math.max(245 - channel, 160) : 150 + channel * 0.41);
-        element.style.setProperty('color', 'rgb(' + ink.channels.map(lighten) + ')', 'important');
+        element.style.setProperty('color', 'rgb(' + textColor.channels.map(lighten) + ')', 'important');
       }
-      if (ground.alpha > 0.5 && ground.brightness > 0.4) {
-        const alpha = ground.brightness > 0.97 ? 0 : 0.2;
-        const value = 'rgba(' + ground.channels + ',' + alpha + ')';
+      if (background.alpha > 0.5 && background.brightness > 0.4) {
+        const alpha = background.brightness > 0.97 ? 0 : 0.2;
+        const value = 'rgba(' + background.channels + ',' + alpha + ')';
         element.style.setProperty('background-color', value, 'important');
       }
     }
@@ -65,12 +67,20 @@ export const DOCUMENT_SCRIPT = `(() => {
     post({ type: 'interaction', isActive });
   }
 
+  function reportAnchor(name) {
+    const target = document.getElementById(name) || document.getElementsByName(name)[0];
+    if (!target) return;
+    target.closest('details')?.setAttribute('open', '');
+    post({ type: 'anchor', offsetY: target.getBoundingClientRect().top });
+  }
+
   function reportLink(event) {
     const link = event.target.closest('a[href]');
     if (!link) return;
     event.preventDefault();
-    if (link.getAttribute('href').startsWith('#')) return;
-    post({ type: 'link', url: link.href, text: link.innerText });
+    const href = link.getAttribute('href');
+    if (href.startsWith('#')) reportAnchor(href.slice(1));
+    else post({ type: 'link', url: link.href, text: link.innerText });
   }
 
   if (frame.hasAttribute('data-adapts-colors')) adaptColors();

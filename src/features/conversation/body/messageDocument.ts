@@ -3,6 +3,8 @@ import { FOLD_CLASS, foldQuotedHistory } from '@/lib/reading/foldQuotedHistory';
 import { convertPlainTextToHtml } from '@/lib/reading/plainText';
 import { themes, type Theme } from '@/theme/tokens';
 
+type Body = Pick<StoredMessageBody, 'bodyHtml' | 'bodyText'>;
+
 export interface MessageContent {
   html: string;
   /** Designed mail brings its own layout and colours; personal mail takes the app's. */
@@ -18,17 +20,17 @@ export interface DocumentOptions {
 }
 
 const FORWARD_SUBJECT = /^\s*(?:\[[^\]]*\]\s*)?(?:fwd?|wg|tr|rv|enc|vb|doorst|i)\s*:/i;
-const REMOTE_IMAGE_SOURCE = /(<img(?:\s+[\w-]+="[^"]*")*?)\s+src="https?:[^"]*"/gi;
+const REMOTE_IMAGE_SOURCE = /(<img(?:\s+[\w-]+="[^"]*")*?)\s+src="https?:[^"<>]*"/gi;
 const STYLED_TABLE = /<(?:table|td)\b[^>]*(?:bgcolor|background)/i;
 const WIDE_TABLE = /<table\b[^>]*width(?:="|:\s*)(?:100%|[5-9]\d\d)/i;
-const GROUND_COLOR =
+const BACKGROUND_COLOR =
   /(?:bgcolor="|background(?:-color|-image)?\s*:\s*)(?!\s|none|transparent|inherit|initial)/i;
 const BACKGROUND_IMAGE = /\sbackground="|background(?:-image)?\s*:[^;"}]{0,80}url\(/i;
 
 function isDesignedHtml(html: string): boolean {
   const [ownHtml = ''] = html.split(`<details class="${FOLD_CLASS}"`);
   if (BACKGROUND_IMAGE.test(ownHtml)) return true;
-  return WIDE_TABLE.test(ownHtml) && (STYLED_TABLE.test(ownHtml) || GROUND_COLOR.test(ownHtml));
+  return WIDE_TABLE.test(ownHtml) && (STYLED_TABLE.test(ownHtml) || BACKGROUND_COLOR.test(ownHtml));
 }
 
 /** Removes the CSS that depends on a viewport or colour scheme that the document does not have. */
@@ -37,22 +39,27 @@ function removeDeviceDependence(html: string): string {
     html
       // The viewport grows to the content's height, so such a height would grow without end.
       .replace(/(height\s*:\s*)[\d.]+[dls]?vh\b/gi, '$1auto')
-      // The media feature follows the system, which may differ from the document's ground.
+      // The media feature follows the system, which may differ from the document's background.
       .replace(/\(\s*prefers-color-scheme\s*:\s*dark\s*\)/gi, '(max-width: 0)')
   );
 }
 
-/** Returns null for a message with no text. */
+function convertBodyToHtml({ bodyHtml, bodyText }: Body): string {
+  return bodyHtml ? removeDeviceDependence(bodyHtml) : convertPlainTextToHtml(bodyText ?? '');
+}
+
+/** Returns null for a message with no text. `parentBody` is that of the message it replies to. */
 export function prepareContent(
-  { bodyHtml, bodyText }: Pick<StoredMessageBody, 'bodyHtml' | 'bodyText'>,
+  body: Body,
   subject: string,
+  parentBody?: Body,
 ): MessageContent | null {
+  const { bodyHtml, bodyText } = body;
   if (!bodyHtml && !bodyText?.trim()) return null;
-  const source = bodyHtml
-    ? removeDeviceDependence(bodyHtml)
-    : convertPlainTextToHtml(bodyText ?? '');
+  const source = convertBodyToHtml(body);
+  const getParentHtml = parentBody && (() => convertBodyToHtml(parentBody));
   // In a forward, the quoted message is the content.
-  const html = FORWARD_SUBJECT.test(subject) ? source : foldQuotedHistory(source);
+  const html = FORWARD_SUBJECT.test(subject) ? source : foldQuotedHistory(source, getParentHtml);
   return { html, isDesigned: Boolean(bodyHtml) && isDesignedHtml(html) };
 }
 

@@ -26,7 +26,7 @@ export function useOpenLink(accountId: string): (url: string, text: string) => v
   async function openLink(url: string, text: string): Promise<void> {
     const link = classifyLink(url, text);
     if (link.kind === 'mail') {
-      router.push({ pathname: '/compose', params: { mailto: url, accountId } });
+      router.navigate({ pathname: '/compose', params: { mailto: url, accountId } });
     } else if (link.kind === 'phone') {
       await system.openExternalUrl(url);
     } else if (link.kind === 'web') {

@@ -63,7 +63,8 @@ export async function pressControl(name: string | RegExp, role = 'button'): Prom
 }
 
 export async function postDocumentEvent(event: DocumentEvent): Promise<void> {
-  fireEvent(await screen.findByTestId('document'), 'message', JSON.stringify(event));
+  const document = await screen.findByTestId('document', { includeHiddenElements: true });
+  fireEvent(document, 'message', JSON.stringify(event));
   await flushUpdates();
 }
 
