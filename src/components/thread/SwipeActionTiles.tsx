@@ -7,6 +7,7 @@ import { radius, spacing, type Tint } from '@/theme';
 
 import { SpringPressable } from '../SpringPressable';
 import { Text } from '../Text';
+import type { SwipeSide } from './useSwipeGesture';
 
 export interface SwipeAction {
   label: string;
@@ -26,7 +27,7 @@ export function getRevealWidth(actionCount: number): number {
 }
 
 interface SwipeActionTilesProps {
-  side: 'leading' | 'trailing';
+  side: SwipeSide;
   actions: SwipeAction[];
   /** The row's horizontal offset. */
   offset: SharedValue<number>;

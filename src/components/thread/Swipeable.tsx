@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { useCallback, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useId, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -16,14 +16,10 @@ import { useServices } from '@/services/ServicesProvider';
 import { runInBackground } from '@/sync/context';
 import { durations, springs } from '@/theme';
 
-import {
-  dampOverdrag,
-  DRAG_ACTIVATION_DISTANCE,
-  EDGE_SWIPE_WIDTH,
-  projectPosition,
-} from '../gestures';
+import { useStableCallback } from '../useStableCallback';
 import { getRevealWidth, SwipeActionTiles, type SwipeAction } from './SwipeActionTiles';
 import type { SwipeGroup } from './swipeGroup';
+import { useSwipeGesture, type SwipeSide } from './useSwipeGesture';
 
 interface SwipeableProps {
   /** A change of `itemId` means that the list recycled this row, which resets it. */
@@ -37,8 +33,6 @@ interface SwipeableProps {
   children: ReactNode;
 }
 
-/** The part of the row's width, beyond the revealed tiles, that makes a full swipe. */
-const FULL_SWIPE_MARGIN = 0.17;
 /** A row that is still in the list this long after a removal action slides back. */
 const REMOVAL_TIMEOUT_MS = 700;
 
@@ -53,15 +47,11 @@ export function Swipeable({
 }: SwipeableProps): ReactElement {
   const { system } = useServices();
   const offset = useSharedValue(0);
-  const startOffset = useSharedValue(0);
   const rowWidth = useSharedValue(0);
   const expansion = useSharedValue(0);
-  const isPastThreshold = useSharedValue(false);
   // Tiles are mounted only while a row is moved, which keeps scrolling cheap.
-  const [side, setSide] = useRecyclingState<'leading' | 'trailing' | null>(null, [itemId]);
+  const [side, setSide] = useRecyclingState<SwipeSide | null>(null, [itemId]);
   const [expandedIndex, setExpandedIndex] = useRecyclingState(0, [itemId]);
-  const leadingWidth = getRevealWidth(leadingActions.length);
-  const trailingWidth = getRevealWidth(trailingActions.length);
 
   const hideTiles = useCallback(() => {
     setSide(null, true);
@@ -88,7 +78,7 @@ export function Swipeable({
     };
   }, [itemId, group, close, offset, expansion]);
 
-  function showSide(nextSide: 'leading' | 'trailing'): void {
+  function showSide(nextSide: SwipeSide): void {
     group.setOpenRow(close);
     setSide(nextSide, true);
   }
@@ -96,10 +86,6 @@ export function Swipeable({
   function releaseRow(): void {
     group.clearOpenRow(close);
     close();
-  }
-
-  function playHaptic(): void {
-    system.playHaptic('impact');
   }
 
   async function runAction(action: SwipeAction, index: number): Promise<void> {
@@ -128,56 +114,28 @@ export function Swipeable({
     if (action) runInBackground(runAction(action, 0));
   }
 
-  const pan = Gesture.Pan()
-    .withTestId(`swipe-${itemId}`)
-    .enabled(isEnabled)
-    .hitSlop({ left: -EDGE_SWIPE_WIDTH })
-    .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
-    .failOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
-    .onStart(() => {
-      startOffset.set(offset.get());
-      isPastThreshold.set(false);
-      expansion.set(0);
-    })
-    .onUpdate((event) => {
-      const minOffset = hasFullSwipe ? -rowWidth.get() : -trailingWidth;
-      const position = dampOverdrag(
-        startOffset.get() + event.translationX,
-        minOffset,
-        leadingWidth,
-      );
-      if (position !== 0 && Math.sign(position) !== Math.sign(offset.get())) {
-        scheduleOnRN(showSide, position > 0 ? 'leading' : 'trailing');
-      }
-      offset.set(position);
-
-      const isPast = hasFullSwipe && -position > trailingWidth + rowWidth.get() * FULL_SWIPE_MARGIN;
-      if (isPast === isPastThreshold.get()) return;
-      isPastThreshold.set(isPast);
-      expansion.set(withTiming(isPast ? 1 : 0, { duration: durations.fast }));
-      scheduleOnRN(playHaptic);
-    })
-    .onEnd((event, isCompleted) => {
-      if (isCompleted && isPastThreshold.get()) {
-        scheduleOnRN(completeFullSwipe);
-        return;
-      }
-      const openOffset = offset.get() > 0 ? leadingWidth : -trailingWidth;
-      const isOpen =
-        isCompleted && projectPosition(offset.get(), event.velocityX) / openOffset > 0.4;
-      if (isOpen) {
-        offset.set(withSpring(openOffset, springs.settle));
-        scheduleOnRN(showSide, openOffset > 0 ? 'leading' : 'trailing');
-      } else {
-        scheduleOnRN(releaseRow);
-      }
-    });
+  const testId = `swipe-${useId()}`;
+  const pan = useSwipeGesture({
+    testId,
+    isEnabled,
+    hasFullSwipe,
+    leadingWidth: getRevealWidth(leadingActions.length),
+    trailingWidth: getRevealWidth(trailingActions.length),
+    rowWidth,
+    offset,
+    expansion,
+    onReveal: useStableCallback(showSide),
+    onThresholdCross: useStableCallback(() => system.playHaptic('impact')),
+    onFullSwipe: useStableCallback(completeFullSwipe),
+    onCancel: useStableCallback(releaseRow),
+  });
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View
+        testID={testId}
         collapsable={false}
         onLayout={(event) => rowWidth.set(event.nativeEvent.layout.width)}
         style={styles.container}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { useThreadList } from '@/hooks/useThreadList';
 import type { MailView } from '@/lib/mailTypes';
@@ -14,6 +15,11 @@ interface ListOptions {
   view?: MailView;
   highlightTerms?: string[];
   prepareServer?(server: FakeMailServer): void;
+}
+
+/** The id of the only row's swipe gesture. */
+function getGestureTestId(): string {
+  return screen.getByTestId(/^swipe-/).props.testID;
 }
 
 async function renderList({ view = 'inbox', highlightTerms, prepareServer }: ListOptions = {}) {
@@ -42,9 +48,8 @@ async function renderList({ view = 'inbox', highlightTerms, prepareServer }: Lis
   return {
     onOpen,
     swipeRow: async (subject: string, distance: number) => {
-      const { id } = await harness.getRow(subject, view);
       fireEvent(getRow(subject), 'layout', { nativeEvent: { layout: { width: 390 } } });
-      await swipe(`swipe-${id}`, distance);
+      await swipe(getGestureTestId(), distance);
     },
     listServerSubjects: async (path: string) => {
       await actAndFlush(harness.sync);
@@ -82,6 +87,15 @@ describe('swipes', () => {
     await swipeRow('Estimate', -380);
 
     expect(queryRow('Estimate')).toBeDefined();
+  });
+
+  it('keeps its gesture when the row renders again', async () => {
+    await renderList();
+    const { handlers } = getByGestureTestId(getGestureTestId());
+
+    await runRowAction('Budget', 'Star');
+
+    expect(getByGestureTestId(getGestureTestId()).handlers).toBe(handlers);
   });
 
   it('a press on an open row does not open the conversation', async () => {

@@ -1,11 +1,12 @@
-import { Folder, Plus, Tag } from 'lucide-react-native';
-import { useMemo, type ReactElement } from 'react';
+import { Folder, Plus, Tag, type LucideIcon } from 'lucide-react-native';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDialogs } from '@/components/overlay/DialogProvider';
 import { SectionLabel } from '@/components/SectionLabel';
 import { MailboxNameForm } from '@/components/thread/MailboxNameForm';
 import { useChangeReporter } from '@/components/thread/useChangeReporter';
+import { useStableCallback } from '@/components/useStableCallback';
 import type { Account } from '@/db/schema/accounts';
 import type { Mailbox } from '@/db/schema/mailboxes';
 import { useMailboxes, useUnreadCounts } from '@/hooks/useMailboxes';
@@ -13,7 +14,7 @@ import { useMailContext } from '@/hooks/useMailContext';
 import { createMailbox } from '@/sync/actions/createMailbox';
 import { spacing } from '@/theme';
 
-import { buildFolderTree } from './folderTree';
+import { buildFolderTree, type FolderNode } from './folderTree';
 import { PaneRow } from './PaneRow';
 
 interface AccountFoldersProps {
@@ -21,6 +22,28 @@ interface AccountFoldersProps {
   selectedMailboxId: string | undefined;
   onSelect(mailbox: Mailbox): void;
 }
+
+interface FolderRowProps extends FolderNode {
+  icon: LucideIcon;
+  count: number | undefined;
+  isSelected: boolean;
+  onSelect(mailbox: Mailbox): void;
+}
+
+/** Memoized, because the pane renders on each change of mail and may hold hundreds of folders. */
+const FolderRow = memo(function FolderRow({
+  mailbox,
+  onSelect,
+  ...props
+}: FolderRowProps): ReactElement {
+  return (
+    <PaneRow
+      {...props}
+      title={mailbox.displayName}
+      onPress={mailbox.isSelectable ? () => onSelect(mailbox) : undefined}
+    />
+  );
+});
 
 /** One account's labels or folders, and the row that creates one. */
 export function AccountFolders({
@@ -34,6 +57,7 @@ export function AccountFolders({
   const mailboxes = useMailboxes(account.id).data;
   const unreadCounts = useUnreadCounts().data?.byAccount[account.id];
   const nodes = useMemo(() => buildFolderTree(mailboxes ?? []), [mailboxes]);
+  const selectMailbox = useStableCallback(onSelect);
   const { hasLabels, hasServerMailboxes } = account.capabilities;
   const noun = hasServerMailboxes && !hasLabels ? 'folder' : 'label';
 
@@ -54,14 +78,14 @@ export function AccountFolders({
     <>
       <SectionLabel style={styles.heading}>{noun === 'label' ? 'Labels' : 'Folders'}</SectionLabel>
       {nodes.map(({ mailbox, depth }) => (
-        <PaneRow
+        <FolderRow
           key={mailbox.id}
-          title={mailbox.displayName}
+          mailbox={mailbox}
           icon={noun === 'label' ? Tag : Folder}
           depth={depth}
           count={unreadCounts?.[mailbox.id]}
           isSelected={mailbox.id === selectedMailboxId}
-          onPress={mailbox.isSelectable ? () => onSelect(mailbox) : undefined}
+          onSelect={selectMailbox}
         />
       ))}
       <PaneRow title={`New ${noun}`} icon={Plus} onPress={() => reporter.run(addMailbox)} />
