@@ -48,6 +48,7 @@ function selectServerMailboxes(
   account: Account,
   mailboxes: Mailbox[],
   { accountId, origin }: SearchScope,
+  includesSent: boolean,
 ): Mailbox[] {
   const { hasLabels } = account.capabilities;
   if (origin.view === 'mailbox') {
@@ -61,13 +62,19 @@ function selectServerMailboxes(
   const archives = mailboxes.filter(({ role }) => role === getArchiveRole(hasLabels));
   // All Mail includes the Inbox, but Gmail lets the user hide it from IMAP.
   if (hasLabels && archives.length > 0) return archives;
-  return [...mailboxes.filter(({ role }) => role === 'INBOX'), ...archives];
+  const inboxes = mailboxes.filter(({ role }) => role === 'INBOX');
+  const sentMailboxes = mailboxes.filter(({ role }) => includesSent && role === 'SENT');
+  return [...inboxes, ...archives, ...sentMailboxes];
 }
 
-/** Returns the mailboxes that a server search covers: the chosen one, or Inbox and Archive. */
+/**
+ * Returns the mailboxes that a server search covers: the chosen one, or Inbox and Archive.
+ * `includesSent` adds Sent to the latter.
+ */
 export async function listServerMailboxes(
   db: Queryable,
   scope: SearchScope,
+  { includesSent = false } = {},
 ): Promise<SearchedMailbox[]> {
   const accounts = await listAccounts(db);
   const mailboxes = (await listMailboxes(db)).filter((mailbox) => !mailbox.isLocal);
@@ -75,7 +82,7 @@ export async function listServerMailboxes(
     .filter((account) => isAccountSearched(account, scope) && account.capabilities.hasServerSearch)
     .flatMap((account) => {
       const accountMailboxes = mailboxes.filter(({ accountId }) => accountId === account.id);
-      return selectServerMailboxes(account, accountMailboxes, scope);
+      return selectServerMailboxes(account, accountMailboxes, scope, includesSent);
     })
     .map(({ id, accountId, path, role, displayName }) => ({
       id,

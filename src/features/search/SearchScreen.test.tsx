@@ -14,6 +14,7 @@ import {
 } from '@/testing/mailList';
 
 import { getSearchField, renderSearch, typeQuery } from './testing/renderSearch';
+import { INDEXING_REFETCH_INTERVAL_MS } from './useSearchResults';
 
 async function createMail() {
   const harness = createTestHarness();
@@ -138,17 +139,6 @@ describe('results', () => {
     expect(getRow('Lisbon office')).toBeOnTheScreen();
   });
 
-  it('are not called final while mail is still being indexed', async () => {
-    const { harness, work } = await createMail();
-    await renderSearch(harness);
-    for (let index = 0; index < INDEX_BATCH_SIZE * 4; index += 1) work.server.addMessage('INBOX');
-    await actAndFlush(harness.sync);
-
-    await typeQuery('zanzibar');
-
-    expect(screen.getByText('No results yet')).toBeOnTheScreen();
-  });
-
   it('are replaced by an error when the index cannot be read', async () => {
     const { harness } = await createMail();
     await renderSearch(harness);
@@ -157,6 +147,33 @@ describe('results', () => {
     await typeQuery('lisbon');
 
     expect(screen.getByText('Couldn’t search')).toBeOnTheScreen();
+  });
+});
+
+describe('a search during an indexing backlog', () => {
+  async function searchForQueuedMessage() {
+    const { harness, work } = await createMail();
+    await renderSearch(harness);
+    for (let index = 0; index < INDEX_BATCH_SIZE; index += 1) work.server.addMessage('INBOX');
+    await actAndFlush(harness.sync);
+    work.server.addMessage('INBOX', { subject: 'Zanzibar' });
+    await actAndFlush(harness.sync);
+    await typeQuery('zanzibar');
+    return harness;
+  }
+
+  it('says that results may follow', async () => {
+    await searchForQueuedMessage();
+
+    expect(screen.getByText('No results yet')).toBeOnTheScreen();
+  });
+
+  it('shows the message once it is indexed', async () => {
+    const { clock } = await searchForQueuedMessage();
+
+    await actAndFlush(() => clock.advance(INDEXING_REFETCH_INTERVAL_MS));
+
+    expect(screen.getByTestId('thread-row')).toHaveTextContent(/Zanzibar/);
   });
 });
 

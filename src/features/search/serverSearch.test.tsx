@@ -76,6 +76,17 @@ describe('Search server', () => {
     ]);
   });
 
+  it('also searches Sent for a recipient', async () => {
+    const { work } = await createArchivedMail();
+    const to = [{ name: 'Jonas', email: 'jonas@example.test' }];
+    work.server.addMessage('Sent', { subject: 'Offer', to, date: daysAgo(365) });
+    await typeQuery('to:jonas');
+
+    await press(SEARCH_SERVER);
+
+    expect(getRow('Offer')).toBeOnTheScreen();
+  });
+
   it('keeps its matches when the user types a trailing space', async () => {
     await createArchivedMail();
     await press(SEARCH_SERVER);

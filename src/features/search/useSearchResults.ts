@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import {
   SEARCH_PAGE_SIZE,
@@ -19,22 +19,27 @@ export interface SearchResultsState {
   retry(): void;
 }
 
-const INDEXING_REFETCH_INTERVAL_MS = 500;
+export const INDEXING_REFETCH_INTERVAL_MS = 500;
 
 /** Searches the phone, and again after each change to the mail and while the index has a backlog. */
 export function useSearchResults(search: Omit<ThreadSearch, 'maxResultCount'>): SearchResultsState {
-  const { db } = useMailContext();
+  const { db, services } = useMailContext();
   const [paging, setPaging] = useState({ query: search.query, pageCount: 1 });
   const pageCount = paging.query === search.query ? paging.pageCount : 1;
   const pagedSearch = { ...search, maxResultCount: pageCount * SEARCH_PAGE_SIZE };
 
-  const { data, isPlaceholderData, isError, refetch } = useQuery({
+  const { data, dataUpdatedAt, isPlaceholderData, isError, refetch } = useQuery({
     queryKey: ['mail', 'search', pagedSearch],
     queryFn: ({ signal }) => searchThreads(db, pagedSearch, signal),
-    refetchInterval: ({ state }) => (state.data?.isIndexing ? INDEXING_REFETCH_INTERVAL_MS : false),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
+
+  const isIndexing = data?.isIndexing;
+  useEffect(() => {
+    if (!isIndexing) return undefined;
+    return services.clock.schedule(() => void refetch(), INDEXING_REFETCH_INTERVAL_MS);
+  }, [isIndexing, dataUpdatedAt, services, refetch]);
 
   function loadNextPage(): void {
     if (!data?.hasMore || isPlaceholderData) return;

@@ -17,9 +17,11 @@ export interface ServerSearchState {
 /** A new `query` object or another `scope` starts an idle search and discards the previous one. */
 export function useServerSearch(query: SearchQuery, scope: SearchScope): ServerSearchState {
   const context = useMailContext();
+  // Most mail to another person is in Sent.
+  const includesSent = query.terms.some(({ field }) => field === 'recipient');
   const { data: mailboxes } = useQuery({
-    queryKey: ['mail', 'searchedMailboxes', scope],
-    queryFn: () => listServerMailboxes(context.db, scope),
+    queryKey: ['mail', 'searchedMailboxes', scope, includesSent],
+    queryFn: () => listServerMailboxes(context.db, scope, { includesSent }),
     gcTime: 0,
   });
   const search = useMemo(
