@@ -24,7 +24,7 @@ scene('custom servers', async ({ page, capture }) => {
   await page.getByRole('button', { name: 'Sign in' }).click();
   await page.getByText('Are these your servers?').waitFor();
   await capture('add-account-confirm-servers');
-  await page.getByRole('button', { name: 'Edit servers' }).click();
+  await page.getByRole('button', { name: 'Go back' }).click();
   await page.getByRole('button', { name: /^Incoming security/ }).click();
   await page.getByRole('combobox').selectOption('NONE');
   await capture('add-account-security');

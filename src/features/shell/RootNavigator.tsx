@@ -15,6 +15,9 @@ const SHEET_OPTIONS = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
+// From iOS 26 the back swipe starts anywhere, which competes with these screens' own swipes.
+const EDGE_BACK_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const { colors, scheme } = useTheme();
   const hasAccounts = Boolean(useAccounts().data?.length);
@@ -35,7 +38,7 @@ export function RootNavigator(): ReactElement {
       >
         <Stack.Protected guard={hasAccounts}>
           <Stack.Screen name="index" options={{ animation: 'fade' }} />
-          <Stack.Screen name="thread/[threadId]" />
+          <Stack.Screen name="thread/[threadId]" options={EDGE_BACK_SWIPE_OPTIONS} />
           <Stack.Screen
             name="attachment"
             options={{ presentation: 'fullScreenModal', animation: 'fade' }}
@@ -43,7 +46,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="sender" options={SHEET_OPTIONS} />
           <Stack.Screen name="compose" options={{ presentation: 'fullScreenModal' }} />
           <Stack.Screen name="outbox" />
-          <Stack.Screen name="search" />
+          <Stack.Screen name="search" options={EDGE_BACK_SWIPE_OPTIONS} />
           <Stack.Screen name="settings/index" />
           <Stack.Screen name="settings/aliases/[accountId]" />
           <Stack.Screen name="settings/account/[accountId]" />

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { Text, TextInput } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import type { ProviderInfo } from '@/api/providers';
 import { listAccounts } from '@/db/accounts';
@@ -28,7 +29,8 @@ async function renderForm(provider: ProviderInfo | null, discoveredProvider = bu
     },
     { harness, initialUrl: '/add' },
   );
-  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Sam');
+  await actAndFlush();
+  fireEvent.changeText(screen.getByLabelText('Your name'), 'Sam');
   const enterEmail = async (email = 'sam@example.test') => {
     fireEvent.changeText(screen.getByLabelText('Email'), email);
     await actAndFlush(() => harness.clock.advance(1000));
@@ -38,7 +40,7 @@ async function renderForm(provider: ProviderInfo | null, discoveredProvider = bu
 
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await actAndFlush(() => fireEvent.press(button));
+  await actAndFlush(() => void fireEvent.press(button));
 }
 
 async function signIn(password: string) {
@@ -126,7 +128,7 @@ describe('discovery', () => {
     await enterEmail();
     await signIn(server.password);
 
-    await pressButton('Continue');
+    await fireEventAsync.press(await screen.findByRole('button', { name: 'Continue' }));
 
     expect(await screen.findByText('Mail list')).toBeOnTheScreen();
   });
@@ -199,6 +201,14 @@ it('explains the risk before the security type None applies', async () => {
   expect(screen.getByText(/unencrypted/)).toBeOnTheScreen();
 });
 
+it('leaves drags on the security wheel to the wheel', async () => {
+  await renderForm(null);
+
+  await pressButton(/^Incoming security/);
+
+  expect(getByGestureTestId('sheet-content-drag').config.enabled).toBe(false);
+});
+
 it('adds the account after an OAuth sign-in', async () => {
   const { harness, server, enterEmail } = await renderForm(OAUTH_PROVIDER, OAUTH_PROVIDER);
   allowOAuthSignIn(harness, 'Sam@example.test', server.password);
@@ -247,8 +257,9 @@ describe('a provider with only OAuth and no client id', () => {
       { index: () => <AddAccountForm kind={{ protocol: 'IMAP', provider }} /> },
       { harness: createTestHarness(), initialUrl: '/' },
     );
+    await actAndFlush();
 
-    expect(await screen.findByText(/add a Google client ID/)).toBeOnTheScreen();
+    expect(screen.getByText(/add a Google client ID/)).toBeOnTheScreen();
   });
 
   it('names what is missing when it is discovered', async () => {

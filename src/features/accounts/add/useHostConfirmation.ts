@@ -18,7 +18,7 @@ export function useHostConfirmation(): (hosts: string[]) => Promise<boolean> {
       title: 'Are these your servers?',
       message: `Braid looked them up from your address. Your password will go to ${hostList}.`,
       confirmLabel: 'Continue',
-      cancelLabel: 'Edit servers',
+      cancelLabel: 'Go back',
     });
     if (isConfirmed) confirmedHostList.current = hostList;
     return isConfirmed;

@@ -72,6 +72,8 @@ export function SecurityField({ label, value, onChange }: SecurityFieldProps): R
   async function chooseSecurity(): Promise<void> {
     const security = await dialogs.present<Security>({
       title: label,
+      // The sheet's pan would take downward drags from the picker's wheel.
+      isContentDraggable: false,
       renderContent: (resolve) => <SecurityPicker initialValue={value} onConfirm={resolve} />,
     });
     if (security) onChange(security);
