@@ -24,7 +24,8 @@ export function Avatar(props: AvatarProps): ReactElement | null {
   return useSettings().showAvatars ? <VisibleAvatar {...props} /> : null;
 }
 
-function VisibleAvatar({
+/** For a parent that has already checked "Show avatars". */
+export function VisibleAvatar({
   address: { name, email },
   size = ROW_AVATAR_SIZE,
   ...facts

@@ -6,7 +6,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { getSenderFacts, type AvatarPerson } from '@/lib/resolveAvatar';
 import { useTheme } from '@/theme';
 
-import { Avatar, ROW_AVATAR_SIZE } from './Avatar';
+import { ROW_AVATAR_SIZE, VisibleAvatar } from './Avatar';
 import { getCornerRadius } from './AvatarFace';
 
 interface ThreadAvatarProps {
@@ -63,7 +63,7 @@ function FrontAvatar({
 }
 
 function PersonAvatar({ person, size }: PersonAvatarProps): ReactElement {
-  return <Avatar address={person} {...getSenderFacts(person)} size={size} />;
+  return <VisibleAvatar address={person} {...getSenderFacts(person)} size={size} />;
 }
 
 const styles = StyleSheet.create({

@@ -133,8 +133,9 @@ export function ThreadRow({
             </Text>
             {accountTags.length > 0 && (
               <View style={styles.dots}>
-                {accountTags.map((tag) => (
-                  <AccountDot key={tag.id} color={tag.color} />
+                {/* An index as the key lets a recycled row reuse its views. */}
+                {accountTags.map((tag, index) => (
+                  <AccountDot key={index} color={tag.color} />
                 ))}
               </View>
             )}

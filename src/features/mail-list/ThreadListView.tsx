@@ -27,6 +27,8 @@ interface ThreadListViewProps {
 
 /** Below this scroll offset the list counts as being at the top, and new mail appears at once. */
 const TOP_THRESHOLD = 24;
+/** The next page loads this far from the end, so that a fast scroll does not reach it. */
+const PREFETCH_SCREEN_COUNT = 2;
 /** `useHeldRows` keeps the rows in place; the list's own correction would hide new mail at the top. */
 const NO_POSITION_CORRECTION = { disabled: true };
 
@@ -109,7 +111,7 @@ export function ThreadListView({
           setScrolled(event.nativeEvent.contentOffset.y > TOP_THRESHOLD);
         }}
         onEndReached={mailList.loadNextPage}
-        onEndReachedThreshold={1}
+        onEndReachedThreshold={PREFETCH_SCREEN_COUNT}
         contentContainerStyle={{ paddingBottom }}
       />
       {isScrolled && <View style={[styles.topEdge, { backgroundColor: colors.separator }]} />}

@@ -1,5 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useState, type ComponentType, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useState,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
@@ -33,6 +39,8 @@ export function PaneLayout({ ListPane }: PaneLayoutProps): ReactElement {
   const [activeIndex, setActiveIndex] = useState<number>(PANE_INDEX.list);
   const position = useSharedValue(0);
   const startPosition = useSharedValue(0);
+  // The covered panes mount after the list's first frame, so that they do not delay the launch.
+  const hasCoveredPanes = useDeferredValue(true, false);
   const travelDistance = containerWidth - PEEK_WIDTH;
 
   const animateTo = useCallback(
@@ -99,14 +107,19 @@ export function PaneLayout({ ListPane }: PaneLayoutProps): ReactElement {
         style={[styles.container, { backgroundColor: colors.surface }]}
       >
         <PaneLayer {...layerProps} index={PANE_INDEX.accounts}>
-          <AccountsPane onShowList={showList} />
+          {hasCoveredPanes && <AccountsPane onShowList={showList} />}
         </PaneLayer>
         <PaneLayer
           {...layerProps}
           index={PANE_INDEX.folders}
           returnAction={{ label: 'Back to folders', onPress: showFolders }}
         >
-          <FoldersPane onShowAccounts={() => showPane(PANE_INDEX.accounts)} onShowList={showList} />
+          {hasCoveredPanes && (
+            <FoldersPane
+              onShowAccounts={() => showPane(PANE_INDEX.accounts)}
+              onShowList={showList}
+            />
+          )}
         </PaneLayer>
         <PaneLayer
           {...layerProps}
