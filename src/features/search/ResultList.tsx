@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ListCell } from '@/components/ListCell';
 import { useBottomBarInset } from '@/components/Screen';
 import { SectionLabel } from '@/components/SectionLabel';
 import { SwipeableThreadRow } from '@/components/thread/SwipeableThreadRow';
@@ -55,6 +56,7 @@ export function ResultList({
         testID="search-results"
         data={results}
         renderItem={renderResult}
+        CellRendererComponent={ListCell}
         keyExtractor={(result) => result.item.id}
         ListHeaderComponent={
           <>
