@@ -54,6 +54,7 @@ def call_mail_routes(client, account):
             query = {**location, "mailbox": mailbox, "partId": "2"}
             client.get("/mail/message", params=query, headers=headers)
             client.get("/mail/attachment", params=query, headers=headers)
+            client.get("/mail/attached-message", params=query, headers=headers)
 
 
 def call_other_routes(client):
