@@ -24,6 +24,12 @@ it.each([
   await expect(requestProviders(fetch)).rejects.toMatchObject({ code: 'gateway_unreachable' });
 });
 
+it("reports a proxy's body limit as size_limit_exceeded", async () => {
+  const request = requestProviders(async () => new Response('<h1>Too large</h1>', { status: 413 }));
+
+  await expect(request).rejects.toMatchObject({ code: 'size_limit_exceeded' });
+});
+
 it('gives up after 30 seconds', async () => {
   const clock = new FakeClock();
   const hang: typeof fetch = (_, init) =>

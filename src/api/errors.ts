@@ -5,6 +5,8 @@ export type ErrorResponse = components['schemas']['ErrorResponse'];
 /** The gateway's codes, and `gateway_unreachable` for a request that got no answer from it. */
 export type GatewayErrorCode = ErrorResponse['code'] | 'gateway_unreachable';
 
+const HTTP_CONTENT_TOO_LARGE = 413;
+
 export class GatewayError extends Error {
   readonly code: GatewayErrorCode;
   readonly host: string | null;
@@ -44,7 +46,7 @@ export function parseErrorResponse(status: number, bodyText: string): GatewayErr
   const body = parseJsonOrNull(bodyText);
   if (isErrorResponse(body)) return new GatewayError(body);
   return new GatewayError({
-    code: 'gateway_unreachable',
+    code: status === HTTP_CONTENT_TOO_LARGE ? 'size_limit_exceeded' : 'gateway_unreachable',
     message: `HTTP status ${status} without an error code.`,
   });
 }
