@@ -42,6 +42,15 @@ export function isAccountInScope(account: Account, scope: MailScope): boolean {
   return scope.kind === 'unified' ? account.includeInUnifiedInbox : account.id === scope.accountId;
 }
 
+type Login = Pick<Account, 'incomingHost' | 'username'>;
+
+export function isSameLogin(left: Login, right: Login): boolean {
+  return (
+    left.incomingHost.toLowerCase() === right.incomingHost.toLowerCase() &&
+    left.username.toLowerCase() === right.username.toLowerCase()
+  );
+}
+
 /** Returns the addresses and aliases of one account or of all, in lower case. */
 export async function listOwnAddresses(db: Queryable, accountId?: string): Promise<Set<string>> {
   const matchAccount = (column: Column) => (accountId ? eq(column, accountId) : undefined);

@@ -20,9 +20,13 @@ function applyToEach(locations: Location[], operation: ServerOperation): Planned
   return locations.map((location) => ({ location, operation }));
 }
 
+function hasUid(location: Location): boolean {
+  return location.uid !== null;
+}
+
 /** Returns the first location that has a UID, or else the first one. */
 function selectOne(locations: Location[]): Location[] {
-  const resolved = locations.filter((location) => location.uid !== null);
+  const resolved = locations.filter(hasUid);
   return (resolved.length > 0 ? resolved : locations).slice(0, 1);
 }
 
@@ -55,38 +59,53 @@ function planForCopies(locations: Location[], change: MessageChange): PlannedOpe
   }
 }
 
-/** With labels any location addresses the one message. */
+/** Gmail ignores the removal of the selected mailbox's own label, and a move reports the UID. */
+function planLabelRemoval(
+  targets: Location[],
+  mailboxId: string,
+  allMailId: string | undefined,
+): PlannedOperation[] {
+  const removal = { kind: 'set_label', mailboxId, value: false } as const;
+  const others = targets.filter((location) => location.mailboxId !== mailboxId);
+  // Without All Mail, the gateway adds a fallback label when it removes a mailbox's own label.
+  if (!allMailId) return applyToEach(others.length > 0 ? others : targets, removal);
+  return [
+    ...applyToEach(filterByMailbox(targets, mailboxId), { kind: 'move', mailboxId: allMailId }),
+    ...applyToEach(others, removal),
+  ];
+}
+
+/**
+ * With labels any location addresses the one message. The server ignores a UID that another
+ * client has replaced since that mailbox's last sync, so an operation names every known UID.
+ */
 function planForLabels(
   locations: Location[],
   change: MessageChange,
   layout: MailboxLayout,
 ): PlannedOperation[] {
   const allMailId = layout.findId('ALL');
-  // A UID in All Mail outlives every change of labels.
-  const anyLocation = selectOne([...filterByMailbox(locations, allMailId), ...locations]);
+  const resolved = locations.filter(hasUid);
+  const targets =
+    resolved.length > 0
+      ? resolved
+      : selectOne([...filterByMailbox(locations, allMailId), ...locations]);
 
   switch (change.kind) {
     case 'SET_SEEN':
     case 'SET_FLAG':
-      return planForCopies(anyLocation, change);
+      return planForCopies(targets, change);
     case 'ADD_LABEL':
-      return applyToEach(anyLocation, {
-        kind: 'set_label',
-        mailboxId: change.mailboxId,
-        value: true,
-      });
-    case 'REMOVE_LABEL': {
-      // Gmail ignores the removal of the selected mailbox's own label, and a move reports the UID.
-      const { mailboxId } = change;
-      const others = locations.filter((location) => location.mailboxId !== mailboxId);
-      const source = selectOne([...others, ...locations]);
-      return allMailId && source[0]?.mailboxId === mailboxId
-        ? applyToEach(source, { kind: 'move', mailboxId: allMailId })
-        : applyToEach(source, { kind: 'set_label', mailboxId, value: false });
-    }
-    case 'MOVE':
+      return applyToEach(targets, { kind: 'set_label', mailboxId: change.mailboxId, value: true });
+    case 'REMOVE_LABEL':
+      return planLabelRemoval(targets, change.mailboxId, allMailId);
+    case 'MOVE': {
       if (filterByMailbox(locations, change.mailboxId).length > 0) return [];
-      return applyToEach(anyLocation, { kind: 'move', mailboxId: change.mailboxId });
+      // The source's UID spares a message that has left it, such as a draft that was sent.
+      const sources = filterByMailbox(targets, change.sourceMailboxId);
+      const move = { kind: 'move', mailboxId: change.mailboxId } as const;
+      return applyToEach(sources.length > 0 ? sources : targets, move);
+    }
     case 'DELETE':
       return planForCopies(locations, change);
   }

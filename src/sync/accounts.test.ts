@@ -1,9 +1,10 @@
 import { listAccounts } from '@/db/accounts';
 import { flushPromises } from '@/testing/FakeClock';
+import { FakeMailServer } from '@/testing/FakeMailServer';
 import { FakeKeyValueStore } from '@/testing/fakeServices';
 import { createTestHarness } from '@/testing/harness';
 
-import { deleteAccount, DuplicateAccountError } from './accounts';
+import { deleteAccount, DuplicateAccountError, updateAccount } from './accounts';
 import { setThreadsStarred } from './actions/threadActions';
 import { purgeUnusedCredentials } from './credentialIndex';
 import { CREDENTIAL_INDEX_KEY, getAccountDirectories, QUERY_CACHE_KEY } from './storageKeys';
@@ -54,6 +55,37 @@ describe('addAccount', () => {
     await expect(harness.addAccount()).rejects.toThrow('too large');
 
     expect(await listAccounts(context.db)).toEqual([]);
+  });
+});
+
+describe('updateAccount', () => {
+  it("sends no queued action to another login's message that has the same UID", async () => {
+    const { harness, context } = setUp();
+    const { account, server } = await harness.addAccount();
+    server.addMessage('INBOX', { subject: 'Lunch' });
+    await harness.sync();
+    await setThreadsStarred(context, await harness.getRow('Lunch'), true);
+    const otherServer = new FakeMailServer('imap');
+    const otherMessage = otherServer.addMessage('INBOX');
+    harness.gateway.servers.set('other', otherServer);
+
+    await updateAccount(context, account.id, { username: 'other' });
+    await harness.sync();
+
+    expect(otherMessage.flagged).toBe(false);
+  });
+
+  it("sends a queued action after the server's host name changes", async () => {
+    const { harness, context } = setUp();
+    const { account, server } = await harness.addAccount();
+    const message = server.addMessage('INBOX', { subject: 'Lunch' });
+    await harness.sync();
+    await setThreadsStarred(context, await harness.getRow('Lunch'), true);
+
+    await updateAccount(context, account.id, { incomingHost: 'imap.example.test' });
+    await harness.sync();
+
+    expect(message.flagged).toBe(true);
   });
 });
 

@@ -2,11 +2,12 @@ import {
   deleteAccountRow,
   getAccount,
   insertAccount,
+  isSameLogin,
   listAccounts,
   setAccountFields,
 } from '@/db/accounts';
 import type { Queryable } from '@/db/database';
-import { getMailbox, INBOX_PATH, insertMailbox } from '@/db/mailboxes';
+import { getMailbox, INBOX_PATH, insertMailbox, listMailboxes } from '@/db/mailboxes';
 import type { Account } from '@/db/schema/accounts';
 import { suggestColorIndex, suggestShortName } from '@/lib/accountDefaults';
 import type { MailboxRole } from '@/lib/mailTypes';
@@ -16,6 +17,7 @@ import { purgeUnusedCredentials, withIndexedCredential } from './credentialIndex
 import { writeCredential, type Credential, type ServerSettings } from './credentials';
 import { changeMailboxRole } from './mailboxList';
 import { getAccountDirectories, QUERY_CACHE_KEY } from './storageKeys';
+import { resetUids } from './uidValidity';
 
 type ManagedField = 'id' | 'credentialRef' | 'lastSyncAt' | 'syncState' | 'lastError' | 'order';
 
@@ -49,11 +51,9 @@ const CONNECTION_FIELDS = [
 ] as const;
 
 function assertIsUnique(account: NewAccount, others: Account[]): void {
-  const isSame = (other: Account, field: 'email' | 'username' | 'incomingHost') =>
-    other[field].toLowerCase() === account[field].toLowerCase();
   const duplicate = others.find(
     (other) =>
-      isSame(other, 'email') || (isSame(other, 'username') && isSame(other, 'incomingHost')),
+      other.email.toLowerCase() === account.email.toLowerCase() || isSameLogin(other, account),
   );
   if (duplicate) throw new DuplicateAccountError(duplicate.id);
 }
@@ -148,6 +148,10 @@ export async function updateAccount(
   await db.transaction(async (tx) => {
     const status = isReconnected ? ({ syncState: 'IDLE', lastError: null } as const) : {};
     await setAccountFields(tx, accountId, { email: updated.email, ...changes, ...status });
+    // Another login can have the same UIDVALIDITY, and its UIDs would name other messages.
+    if (!isSameLogin(account, updated)) {
+      for (const { id } of await listMailboxes(tx, accountId)) await resetUids(tx, id, null);
+    }
     if (changes.archiveMailboxId) {
       await changeMailboxRole(tx, await getMailbox(tx, changes.archiveMailboxId), 'ARCHIVE');
     }

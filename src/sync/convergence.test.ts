@@ -1,205 +1,32 @@
 import * as fc from 'fast-check';
 
-import { listMailboxes } from '@/db/mailboxes';
 import { listPendingActions } from '@/db/pendingActions';
-import { messages } from '@/db/schema/messages';
-import { minutesAgo } from '@/testing/builders';
-import { createTestHarness, selectUnified } from '@/testing/harness';
+import { messageBodies, messages } from '@/db/schema/messages';
+import {
+  createSimulation,
+  imapClientSteps,
+  popClientSteps,
+  userSteps,
+  type Simulation,
+} from '@/testing/simulation';
 
-import { flushPendingActions } from './actions/flush';
-import { markAllRead } from './actions/markAllRead';
-import * as actions from './actions/threadActions';
-import type { MailContext } from './context';
-import { syncAccount } from './syncAccount';
-
-const SEED = 20260316;
+const SEED = Number(process.env.PROPERTY_SEED ?? 20260316);
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 25);
-const LONGEST_BACKOFF_MS = 60_000;
 
 jest.setTimeout(RUN_COUNT * 5000);
 
-type ThreadAction = (
-  context: MailContext,
-  target: actions.ThreadTarget,
-) => Promise<actions.Undoable>;
-
-const THREAD_ACTIONS = {
-  read: (context, target) => actions.setThreadsSeen(context, target, true),
-  unread: (context, target) => actions.setThreadsSeen(context, target, false),
-  star: (context, target) => actions.setThreadsStarred(context, target, true),
-  unstar: (context, target) => actions.setThreadsStarred(context, target, false),
-  label: (context, target) => actions.setThreadsLabelByName(context, target, 'Work', true),
-  unlabel: (context, target) => actions.setThreadsLabelByName(context, target, 'Work', false),
-  move: (context, target) => actions.moveThreadsByName(context, target, 'Work'),
-  spam: (context, target) => actions.setThreadsSpam(context, target, true),
-  markAllRead: (context) => markAllRead(context, selectUnified('inbox')),
-  archive: actions.archiveThreads,
-  trash: actions.trashThreads,
-  restore: actions.moveThreadsToInbox,
-} satisfies Record<string, ThreadAction>;
-
-const indexes = fc.nat({ max: 5 });
-
-const userSteps = fc.oneof(
-  {
-    weight: 6,
-    arbitrary: fc.record({
-      type: fc.constant('act' as const),
-      action: fc.constantFrom(...(Object.keys(THREAD_ACTIONS) as (keyof typeof THREAD_ACTIONS)[])),
-      view: fc.constantFrom(...(['inbox', 'inbox', 'starred', 'archive', 'trash'] as const)),
-      index: indexes,
-    }),
-  },
-  {
-    weight: 6,
-    arbitrary: fc.record({
-      type: fc.constantFrom(
-        ...(['undo', 'flush', 'sync', 'syncEveryMailbox', 'toggleOnline', 'restart'] as const),
-      ),
-    }),
-  },
-  {
-    weight: 2,
-    arbitrary: fc.record({
-      type: fc.constant('fault' as const),
-      route: fc.constantFrom('POST /mail/actions', 'POST /mail/sync'),
-      fault: fc.constantFrom(...(['lostRequest', 'lostResponse', 'timeout'] as const)),
-    }),
-  },
-  fc.record({ type: fc.constant('changeUidValidity' as const), index: indexes }),
-);
-
-const otherClientSteps = fc.record({
-  type: fc.constantFrom(...(['deliver', 'toggleSeen', 'toggleFlag', 'refile'] as const)),
-  index: indexes,
-  destination: fc.constantFrom('INBOX', 'Work', 'Trash'),
-});
-
-type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
-type Step = ValueOf<typeof userSteps | typeof otherClientSteps>;
-
-const serverOptions = fc.record({
+const imapOptions = fc.record({
   kind: fc.constantFrom(...(['imap', 'gmail'] as const)),
   reportsDestinationUids: fc.boolean(),
+  hasCondstore: fc.boolean(),
 });
-
-async function createSimulation(options: ValueOf<typeof serverOptions>) {
-  const harness = createTestHarness();
-  const { account, server } = await harness.addAccount({ kind: options.kind });
-  server.reportsDestinationUids = options.reportsDestinationUids;
-  server.addMailbox('Work');
-  const deliveredHeaders: string[] = [];
-  let lastUndoable: actions.Undoable | undefined;
-
-  function deliver(inReplyTo: string | null): void {
-    const messageIdHeader = `${deliveredHeaders.length}@x.test`;
-    const date = minutesAgo(100 - deliveredHeaders.length);
-    server.addMessage('INBOX', { messageIdHeader, inReplyTo, date });
-    deliveredHeaders.push(messageIdHeader);
-  }
-
-  function listServerCopies() {
-    return [...server.mailboxes.keys()].flatMap((path) =>
-      server.listMessages(path).map((message) => ({ path, message })),
-    );
-  }
-
-  async function syncEveryMailbox(): Promise<void> {
-    const mailboxIds = (await listMailboxes(harness.context.db)).map((mailbox) => mailbox.id);
-    await syncAccount(harness.context, account.id, { mailboxIds });
-  }
-
-  async function runStep(step: Step): Promise<void> {
-    const copies = listServerCopies();
-    const copy = 'index' in step ? copies[step.index % copies.length] : undefined;
-    switch (step.type) {
-      case 'act': {
-        const rows = await harness.listRows(step.view);
-        const threadIds = rows[step.index % rows.length]?.threadIds ?? [];
-        const target = { threadIds, source: selectUnified(step.view) };
-        lastUndoable = await THREAD_ACTIONS[step.action](harness.context, target);
-        return;
-      }
-      case 'undo':
-        await lastUndoable?.undo();
-        lastUndoable = undefined;
-        return;
-      case 'flush':
-        await harness.clock.advance(LONGEST_BACKOFF_MS);
-        return flushPendingActions(harness.context, account.id);
-      case 'sync':
-        return harness.sync();
-      case 'syncEveryMailbox':
-        return syncEveryMailbox();
-      case 'toggleOnline':
-        return harness.isOnline.setValue(!harness.isOnline.getValue());
-      case 'restart':
-        lastUndoable = undefined;
-        return harness.restart();
-      case 'fault':
-        return harness.gateway.failNext(step.route, step.fault);
-      case 'changeUidValidity':
-        return server.changeUidValidity(copy?.path ?? 'INBOX');
-      case 'deliver':
-        return deliver(deliveredHeaders[step.index] ?? null);
-      case 'toggleSeen':
-        if (copy) copy.message.seen = !copy.message.seen;
-        return;
-      case 'toggleFlag':
-        if (copy) copy.message.flagged = !copy.message.flagged;
-        return;
-      case 'refile':
-        if (copy && copy.path !== step.destination) {
-          server.moveMessage(copy.message, copy.path, step.destination);
-        }
-    }
-  }
-
-  async function settle(): Promise<void> {
-    harness.gateway.clearFaults();
-    harness.isOnline.setValue(true);
-    await runStep({ type: 'flush' });
-    await syncEveryMailbox();
-  }
-
-  /** Where copies disagree, the Inbox copy decides. */
-  function describeServer() {
-    return deliveredHeaders.map((header) => {
-      const copies = listServerCopies().filter(({ message }) => message.messageIdHeader === header);
-      const inboxCopies = copies.filter(({ path }) => path === 'INBOX');
-      const deciding = (inboxCopies.length > 0 ? inboxCopies : copies).map((c) => c.message);
-      return {
-        header,
-        paths: [...new Set(copies.map(({ path }) => path))].sort(),
-        seen: deciding.every((message) => message.seen),
-        flagged: deciding.some((message) => message.flagged),
-      };
-    });
-  }
-
-  async function describePhone() {
-    const { db } = harness.context;
-    const pathById = new Map((await listMailboxes(db)).map(({ id, path }) => [id, path]));
-    const rows = await db.select().from(messages).orderBy(messages.date);
-    return rows.map(({ messageIdHeader, mailboxIds, seen, flagged }) => ({
-      header: messageIdHeader,
-      paths: mailboxIds.map((id) => pathById.get(id)).sort(),
-      seen,
-      flagged,
-    }));
-  }
-
-  for (const inReplyTo of [null, null, '0@x.test', null]) deliver(inReplyTo);
-  await harness.sync();
-  return { harness, runStep, settle, describeServer, describePhone };
-}
 
 const parameters = { seed: SEED, numRuns: RUN_COUNT };
 const stepListSize = { minLength: 10, maxLength: 30 };
 
 it('ends with the phone and the server in agreement and no message lost', async () => {
-  const steps = fc.array(fc.oneof(userSteps, userSteps, otherClientSteps), stepListSize);
-  const property = fc.asyncProperty(serverOptions, steps, async (options, stepList) => {
+  const steps = fc.array(fc.oneof(userSteps, userSteps, imapClientSteps), stepListSize);
+  const property = fc.asyncProperty(imapOptions, steps, async (options, stepList) => {
     const simulation = await createSimulation(options);
 
     for (const step of stepList) await simulation.runStep(step);
@@ -215,7 +42,7 @@ it('ends with the phone and the server in agreement and no message lost', async 
 
 it('brings the server to what the user last saw, unless an action was reverted', async () => {
   const steps = fc.array(userSteps, stepListSize);
-  const property = fc.asyncProperty(serverOptions, steps, async (options, stepList) => {
+  const property = fc.asyncProperty(imapOptions, steps, async (options, stepList) => {
     fc.pre(stepList.filter((step) => step.type === 'fault').length < 5);
     const simulation = await createSimulation(options);
     let expected = await simulation.describePhone();
@@ -229,4 +56,66 @@ it('brings the server to what the user last saw, unless an action was reverted',
     expect(simulation.describeServer()).toEqual(expected);
   });
   await fc.assert(property, parameters);
+});
+
+describe('POP', () => {
+  const steps = fc.array(fc.oneof(userSteps, userSteps, popClientSteps), stepListSize);
+
+  /** A delete from the server waits for the message's body. */
+  async function storeBodies({ harness }: Simulation): Promise<void> {
+    const { db } = harness.context;
+    const rows = await db.select({ messageId: messages.id }).from(messages);
+    await db.insert(messageBodies).values(rows.map((row) => ({ ...row, hasRemoteContent: false })));
+  }
+
+  it('changes no stored message in a sync, whatever the server drops', async () => {
+    const property = fc.asyncProperty(steps, async (stepList) => {
+      const simulation = await createSimulation({ kind: 'pop' });
+      let expected = await simulation.describePhone();
+
+      for (const step of stepList) {
+        await simulation.runStep(step);
+        if (step.type === 'act' || step.type === 'undo')
+          expected = await simulation.describePhone();
+      }
+      await simulation.settle();
+
+      expect(await simulation.describePhone()).toEqual(expect.arrayContaining(expected));
+    });
+    await fc.assert(property, parameters);
+  });
+
+  it('stores each message of the server once', async () => {
+    const property = fc.asyncProperty(steps, async (stepList) => {
+      const simulation = await createSimulation({ kind: 'pop' });
+
+      for (const step of stepList) await simulation.runStep(step);
+      await simulation.settle();
+
+      const storedHeaders = (await simulation.describePhone()).map(({ header }) => header);
+      for (const { header } of simulation.describeServer().filter((m) => m.paths.length > 0)) {
+        expect(storedHeaders.filter((stored) => stored === header)).toHaveLength(1);
+      }
+    });
+    await fc.assert(property, parameters);
+  });
+
+  it('deletes from the server only what the user moved to Trash', async () => {
+    const property = fc.asyncProperty(fc.array(userSteps, stepListSize), async (stepList) => {
+      const simulation = await createSimulation({ kind: 'pop', deleteFromServer: true });
+      await storeBodies(simulation);
+      const trashedHeaders: (string | null)[] = [];
+
+      for (const step of stepList) {
+        await simulation.runStep(step);
+        const trashed = (await simulation.describePhone()).filter((m) => m.paths.includes('Trash'));
+        trashedHeaders.push(...trashed.map(({ header }) => header));
+      }
+      await simulation.settle();
+
+      const deleted = simulation.describeServer().filter(({ paths }) => paths.length === 0);
+      expect(trashedHeaders).toEqual(expect.arrayContaining(deleted.map(({ header }) => header)));
+    });
+    await fc.assert(property, parameters);
+  });
 });

@@ -110,7 +110,12 @@ export async function applyMailboxChanges(
       const now = context.services.clock.now();
       await removeUnconfirmedLocations(tx, mailbox, Math.min(since, syncedSince), now);
     }
-    await setMailboxFields(tx, mailbox.id, { cursor: changes.cursor, syncedSince });
+    // A page that leaves new mail for the next one reports a later time. Storing that would
+    // hide the stored mail from the list, and shrink the range that the next sync requests.
+    await setMailboxFields(tx, mailbox.id, {
+      cursor: changes.cursor,
+      syncedSince: Math.min(syncedSince, mailbox.syncedSince ?? syncedSince),
+    });
   });
   // Asking again after an empty page would get the same page.
   return changes.hasMore && changes.messages.length > 0;

@@ -2,18 +2,19 @@ import { minutesToMilliseconds } from 'date-fns';
 
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { getAccount, setAccountFields } from '@/db/accounts';
+import { listPendingActions } from '@/db/pendingActions';
 import { createTestHarness } from '@/testing/harness';
 
 import { FIRST_RETRY_DELAY_MS } from './actions/flush';
 import { setThreadsStarred } from './actions/threadActions';
-import { startEngine } from './scheduler';
+import { RECOVERY_DELAY_MS, startEngine } from './scheduler';
 import { updateSettings } from './settings';
 
 /** Launches with one account and the default interval of 15 minutes, then delivers a message. */
 async function setUp() {
   const harness = createTestHarness();
   const { context, clock } = harness;
-  const { server } = await harness.addAccount();
+  const { account, server } = await harness.addAccount();
   const message = server.addMessage('INBOX', { subject: 'Before launch' });
   const stop = startEngine(context);
   await clock.advance(0);
@@ -21,7 +22,7 @@ async function setUp() {
   const hasNewMail = async () => (await harness.listSubjects()).includes('New');
   const starMessage = async () =>
     setThreadsStarred(context, await harness.getRow('Before launch'), true);
-  return { harness, context, clock, server, message, stop, hasNewMail, starMessage };
+  return { harness, context, clock, account, server, message, stop, hasNewMail, starMessage };
 }
 
 describe('fetching', () => {
@@ -153,6 +154,54 @@ describe('pending actions', () => {
     await clock.advance(FIRST_RETRY_DELAY_MS);
 
     expect(message.flagged).toBe(true);
+  });
+});
+
+describe('recovery', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each(['lostResponse', 'timeout'] as const)('repeats a sync after a %s', async (fault) => {
+    const { harness, context, clock, account, hasNewMail } = await setUp();
+    harness.gateway.failNext('POST /mail/sync', fault);
+
+    context.syncRequests.emit(account.id);
+    await clock.advance(RECOVERY_DELAY_MS);
+
+    expect(await hasNewMail()).toBe(true);
+  });
+
+  it('does not repeat a sync in the background', async () => {
+    const { harness, context, clock, account, hasNewMail } = await setUp();
+    harness.gateway.failNext('POST /mail/sync', 'lostResponse');
+    context.syncRequests.emit(account.id);
+    await clock.advance(0);
+
+    harness.isForeground.setValue(false);
+    await clock.advance(RECOVERY_DELAY_MS);
+
+    expect(await hasNewMail()).toBe(false);
+  });
+
+  it('repeats a sync after a database write fails', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { harness, context, clock, account, hasNewMail } = await setUp();
+    harness.database.failWriteAfter(0);
+
+    context.syncRequests.emit(account.id);
+    await clock.advance(RECOVERY_DELAY_MS);
+
+    expect(await hasNewMail()).toBe(true);
+  });
+
+  it('completes an action whose result could not be stored', async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const { harness, context, clock, starMessage } = await setUp();
+    await starMessage();
+    harness.database.failWriteAfter(1);
+
+    await clock.advance(RECOVERY_DELAY_MS);
+
+    expect(await listPendingActions(context.db)).toEqual([]);
   });
 });
 

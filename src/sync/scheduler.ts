@@ -1,7 +1,7 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds, secondsToMilliseconds } from 'date-fns';
 
-import { requiresSignIn } from '@/api/errors';
-import { listAccounts, resetInterruptedSyncs } from '@/db/accounts';
+import { requiresSignIn, type GatewayErrorCode } from '@/api/errors';
+import { findAccount, listAccounts, resetInterruptedSyncs } from '@/db/accounts';
 import { getSettings } from '@/db/settings';
 import type { Unsubscribe } from '@/services/types';
 
@@ -9,6 +9,16 @@ import { findNextAction, flushPendingActions } from './actions/flush';
 import { runInBackground, type MailContext } from './context';
 import { purgeUnusedCredentials } from './credentialIndex';
 import { syncAccount } from './syncAccount';
+
+export const RECOVERY_DELAY_MS = secondsToMilliseconds(30);
+
+/** The values of `lastError.code` that can end without a change to the account. */
+const TRANSIENT_ERROR_CODES: GatewayErrorCode[] = [
+  'gateway_unreachable',
+  'service_unavailable',
+  'host_unreachable',
+  'timeout',
+];
 
 /** One timer per key. Setting a key replaces its timer. */
 function createTimers({ services }: MailContext) {
@@ -31,14 +41,40 @@ function createTimers({ services }: MailContext) {
 }
 
 /**
- * Fetches at launch, on foreground, on reconnect and at the chosen interval, and sends each
- * pending action when it is due. Nothing is fetched in the background.
+ * Fetches at launch, on foreground, on reconnect, at the chosen interval and after a transient
+ * failure, and sends each pending action when it is due. Nothing is fetched in the background.
  */
 export function startScheduler(context: MailContext): Unsubscribe {
   const { db, services } = context;
   const timers = createTimers(context);
   const waitingAccountIds = new Set<string>();
   let lastFetchAt = services.clock.now();
+
+  /** A sync also flushes the queue, so it recovers from a failure of either. */
+  function scheduleRecovery(accountId: string, isNeeded: boolean): void {
+    timers.set(`recovery:${accountId}`, isNeeded ? RECOVERY_DELAY_MS : null, async () => {
+      if (services.isForeground.getValue()) fetchAccount(accountId);
+    });
+  }
+
+  /** `operation` rejects only for a failure on the phone, such as a database write. */
+  async function recoverOnFailure(accountId: string, operation: Promise<void>): Promise<void> {
+    try {
+      await operation;
+    } catch (error) {
+      scheduleRecovery(accountId, true);
+      throw error;
+    }
+  }
+
+  async function syncWithRecovery(accountId: string): Promise<void> {
+    await syncAccount(context, accountId);
+    const errorCode = (await findAccount(db, accountId))?.lastError?.code;
+    scheduleRecovery(
+      accountId,
+      TRANSIENT_ERROR_CODES.some((code) => code === errorCode),
+    );
+  }
 
   /** A request during a sync runs after it, because that sync may date from before a suspension. */
   function fetchAccount(accountId: string): void {
@@ -47,7 +83,7 @@ export function startScheduler(context: MailContext): Unsubscribe {
     runInBackground(
       context.runExclusive(`fetch:${accountId}`, () => {
         waitingAccountIds.delete(accountId);
-        return syncAccount(context, accountId);
+        return recoverOnFailure(accountId, syncWithRecovery(accountId));
       }),
     );
   }
@@ -71,7 +107,9 @@ export function startScheduler(context: MailContext): Unsubscribe {
     for (const { id } of await listAccounts(db)) {
       const action = await findNextAction(context, id);
       const delayMs = action ? Math.max(0, action.nextAttemptAt - services.clock.now()) : null;
-      timers.set(`flush:${id}`, delayMs, () => flushPendingActions(context, id));
+      timers.set(`flush:${id}`, delayMs, () =>
+        recoverOnFailure(id, flushPendingActions(context, id)),
+      );
     }
   }
 

@@ -13,13 +13,13 @@ import type { MailContext } from './context';
 import { syncMailboxes } from './syncMailboxes';
 
 /** Syncs each mailbox of `locations` far enough back to find their UIDs or prove them gone. */
-export function syncUnresolvedLocations(
+export async function syncUnresolvedLocations(
   context: MailContext,
   accountId: string,
   locations: UnresolvedLocation[],
 ): Promise<void> {
   const locationsByMailbox = groupBy(locations, (location) => location.mailboxId);
-  return syncMailboxes(context, accountId, {
+  await syncMailboxes(context, accountId, {
     selectMailbox: (mailbox) => locationsByMailbox.has(mailbox.id),
     getSince: (mailbox) =>
       (locationsByMailbox.get(mailbox.id) ?? []).reduce(

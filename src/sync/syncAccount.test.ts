@@ -202,7 +202,56 @@ describe('later syncs', () => {
   });
 });
 
+describe('with labels', () => {
+  async function setUpThread(path: string) {
+    const harness = createTestHarness();
+    const { server } = await harness.addAccount({ kind: 'gmail' });
+    server.addMessage('INBOX', { subject: 'Lunch', messageIdHeader: 'lunch@x.test' });
+    const reply = server.addMessage(path, { inReplyTo: 'lunch@x.test' });
+    await harness.sync();
+    const countMessages = async () => (await harness.getRow('Lunch')).messageCount;
+    return { harness, server, reply, countMessages };
+  }
+
+  it('drops a draft that another client discarded', async () => {
+    const { harness, server, reply, countMessages } = await setUpThread('Drafts');
+    for (const path of ['Drafts', 'All Mail']) server.removeMessage(path, reply);
+
+    await harness.sync();
+
+    expect(await countMessages()).toBe(1);
+  });
+
+  it.each([
+    ['Trash', 1],
+    ['All Mail', 2],
+  ])('follows a message that another client moved to %s', async (path, expectedCount) => {
+    const { harness, server, reply, countMessages } = await setUpThread('INBOX');
+    server.moveMessage(reply, 'INBOX', path);
+
+    await harness.sync();
+
+    expect(await countMessages()).toBe(expectedCount);
+  });
+});
+
 describe('failures', () => {
+  it('keeps the stored rows in the list when a sync of much new mail breaks off', async () => {
+    const { harness, server } = await setUp();
+    server.addMessage('INBOX', { subject: 'Stored', date: daysAgo(2) });
+    await harness.sync();
+    for (let index = 0; index <= FIRST_PAGE_SIZE; index += 1) server.addMessage('INBOX');
+    const release = harness.gateway.holdNextResponse('POST /mail/sync');
+    const syncing = harness.sync();
+    await flushPromises();
+    harness.gateway.failNext('POST /mail/sync', 'lostRequest');
+
+    release();
+    await syncing;
+
+    expect(await harness.listSubjects()).toContain('Stored');
+  });
+
   it('shows the other accounts while one hangs', async () => {
     const { harness, server } = await setUp();
     const other = await harness.addAccount();

@@ -33,12 +33,16 @@ export async function syncAccount(
   await setAccountStatus(context, accountId, { syncState: 'SYNCING' });
   try {
     await flushPendingActions(context, accountId);
-    await syncMailboxes(context, accountId, {
+    const { removedCount } = await syncMailboxes(context, accountId, {
       selectMailbox: ({ id, role }) =>
         ALWAYS_SYNCED_ROLES.includes(role) || mailboxIds.includes(id),
       includeMailboxList: true,
       onProgress: (progress) => syncProgress.setState({ [accountId]: progress }),
     });
+    // With labels, only All Mail tells whether a removed message was archived or deleted.
+    if (removedCount > 0) {
+      await syncMailboxes(context, accountId, { selectMailbox: ({ role }) => role === 'ALL' });
+    }
   } catch (error) {
     await recordAccountError(context, accountId, error);
     if (error instanceof GatewayError) return;

@@ -131,7 +131,7 @@ export async function syncOpenedList(
   );
 }
 
-function loadOlderPage(
+async function loadOlderPage(
   context: MailContext,
   mailbox: Mailbox,
   view: ThreadListSelector['view'],
@@ -142,7 +142,7 @@ function loadOlderPage(
       searchPage(context, mailbox, view, beforeUid),
     );
   }
-  return syncMailboxes(context, mailbox.accountId, {
+  await syncMailboxes(context, mailbox.accountId, {
     selectMailbox: ({ id }) => id === mailbox.id,
     getSince: () => 0,
     isSinglePage: true,

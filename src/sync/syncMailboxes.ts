@@ -3,7 +3,7 @@ import { subDays } from 'date-fns';
 import { GatewayError } from '@/api/errors';
 import { requestSync } from '@/api/mail';
 import type { MailboxChanges, MailboxSyncRequest } from '@/api/types';
-import { findAccount, setAccountFields } from '@/db/accounts';
+import { findAccount, isSameLogin, setAccountFields } from '@/db/accounts';
 import { listKnownUids } from '@/db/locations';
 import { listMailboxes } from '@/db/mailboxes';
 import { listUidlsOnServer } from '@/db/popUidls';
@@ -42,6 +42,7 @@ interface SyncRun {
   plan: SyncPlan;
   pageIndex: number;
   storedCount: number;
+  removedCount: number;
   sinceByMailboxId: Map<string, number>;
   finishedMailboxIds: Set<string>;
   resetMailboxIds: Set<string>;
@@ -111,7 +112,8 @@ async function syncPage(context: MailContext, accountId: string, run: SyncRun): 
     (headers) => requestSync(gateway, headers, body),
   );
 
-  if (!(await findAccount(db, accountId))) return false;
+  const currentAccount = await findAccount(db, accountId);
+  if (!currentAccount || !isSameLogin(account, currentAccount)) return false;
 
   if (mailboxList) {
     await db.transaction(async (tx) => {
@@ -134,6 +136,7 @@ async function syncPage(context: MailContext, accountId: string, run: SyncRun): 
       !hasMore || run.plan.isSinglePage || isRepeatedReset(run, mailbox, mailboxChanges);
     if (isLast) run.finishedMailboxIds.add(mailbox.id);
     run.storedCount += mailboxChanges?.messages.length ?? 0;
+    run.removedCount += mailboxChanges?.removedUids.length ?? 0;
     remainingCount += mailboxChanges?.remainingCount ?? 0;
   }
   if (mailboxList) await db.transaction((tx) => applyUnreadCounts(tx, accountId, mailboxList));
@@ -155,11 +158,12 @@ export async function syncMailboxes(
   context: MailContext,
   accountId: string,
   plan: SyncPlan,
-): Promise<void> {
+): Promise<{ removedCount: number }> {
   const run: SyncRun = {
     plan,
     pageIndex: 0,
     storedCount: 0,
+    removedCount: 0,
     sinceByMailboxId: new Map(),
     finishedMailboxIds: new Set(),
     resetMailboxIds: new Set(),
@@ -168,4 +172,5 @@ export async function syncMailboxes(
     run.pageIndex += 1;
   }
   if (run.firstFailure) throw run.firstFailure;
+  return { removedCount: run.removedCount };
 }

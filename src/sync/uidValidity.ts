@@ -2,10 +2,22 @@ import type { Queryable } from '@/db/database';
 import { clearUids } from '@/db/locations';
 import { getMailbox, setMailboxFields } from '@/db/mailboxes';
 
-/**
- * Records the mailbox's UIDVALIDITY and returns true if it changed. The messages then lose their
- * UIDs but keep their ids, so that a sync can match them again and their pending actions survive.
- */
+/** The messages keep their ids, so that a sync matches them again and their actions survive. */
+export async function resetUids(
+  tx: Queryable,
+  mailboxId: string,
+  uidValidity: number | null,
+): Promise<void> {
+  await clearUids(tx, mailboxId);
+  await setMailboxFields(tx, mailboxId, {
+    uidValidity,
+    cursor: null,
+    searchProgress: null,
+    lastMarkedUids: null,
+  });
+}
+
+/** Records the mailbox's UIDVALIDITY. If it changed, resets the UIDs and returns true. */
 export async function recordUidValidity(
   tx: Queryable,
   mailboxId: string,
@@ -17,12 +29,6 @@ export async function recordUidValidity(
     await setMailboxFields(tx, mailboxId, { uidValidity });
     return false;
   }
-  await clearUids(tx, mailboxId);
-  await setMailboxFields(tx, mailboxId, {
-    uidValidity,
-    cursor: null,
-    searchProgress: null,
-    lastMarkedUids: null,
-  });
+  await resetUids(tx, mailboxId, uidValidity);
   return true;
 }

@@ -36,11 +36,15 @@ export class FakeMailServer {
   password = 'test-password';
   /** False imitates a server without UIDPLUS. */
   reportsDestinationUids = true;
+  /** True reports only the flags and labels that changed since a request's cursor. */
+  hasCondstore = false;
+  highestModSeq = 0;
   /** While set, every request fails with this code, or never gets a response. */
   failure: ErrorResponse['code'] | 'hang' | null = null;
 
   private nextUidValidity = 1;
   private nextStableId = 1;
+  private readonly versions = new Map<MessageSummary, { state: string; modSeq: number }>();
 
   constructor(kind: ServerKind) {
     this.kind = kind;
@@ -124,6 +128,24 @@ export class FakeMailServer {
         ? [...this.mailboxes.keys()].filter((path) => this.findUid(path, message) !== undefined)
         : null;
     return { ...message, uid: String(uid), labels };
+  }
+
+  /** Tests change flags directly, so each request looks for the changes since the last one. */
+  updateModSeqs(): void {
+    if (!this.hasCondstore) return;
+    const mailboxes = [...this.mailboxes.values()];
+    for (const message of new Set(mailboxes.flatMap(({ path }) => this.listMessages(path)))) {
+      const uids = mailboxes.map(({ path }) => this.findUid(path, message));
+      const state = JSON.stringify([message.seen, message.flagged, uids]);
+      if (this.versions.get(message)?.state === state) continue;
+      this.highestModSeq += 1;
+      this.versions.set(message, { state, modSeq: this.highestModSeq });
+    }
+  }
+
+  /** Without CONDSTORE, every message counts as changed. */
+  isChangedSince(message: MessageSummary, modSeq: number): boolean {
+    return (this.versions.get(message)?.modSeq ?? Infinity) > modSeq;
   }
 
   describeMailboxes(): MailboxInfo[] {

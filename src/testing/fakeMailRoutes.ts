@@ -30,7 +30,8 @@ function expandUidSet(uidSet: string[] = []): Set<number> {
 
 function syncMailbox(server: FakeMailServer, request: MailboxSyncRequest): MailboxChanges {
   const { path, uidValidity, nextUid, messages } = server.getMailbox(request.path);
-  const [cursorValidity, cursorUid = Infinity] = request.cursor?.split(':').map(Number) ?? [];
+  const [cursorValidity, cursorUid = Infinity, cursorModSeq = 0] =
+    request.cursor?.split(':').map(Number) ?? [];
   const isReset = cursorValidity !== undefined && cursorValidity !== uidValidity;
   const knownUids = expandUidSet(isReset ? [] : request.knownUids);
   const since = request.since ? Date.parse(request.since) : 0;
@@ -47,16 +48,17 @@ function syncMailbox(server: FakeMailServer, request: MailboxSyncRequest): Mailb
   const pendingAddedUids = requested
     .slice(page.length)
     .flatMap(({ uid }) => (!isReset && uid >= cursorUid ? uid : []));
-  const syncedSince = nextRequested ? nextRequested.receivedAt + 1 : since;
+  const syncedSince = Math.max(since, nextRequested ? nextRequested.receivedAt + 1 : 0);
 
   return {
     path,
     uidValidity,
-    cursor: `${uidValidity}:${Math.min(nextUid, ...pendingAddedUids)}`,
+    cursor: [uidValidity, Math.min(nextUid, ...pendingAddedUids), server.highestModSeq].join(':'),
     isReset,
     messages: page.map(({ uid, message }) => server.describeMessage(uid, message)),
     flagChanges: [...messages]
       .filter(([uid]) => server.kind !== 'pop' && knownUids.has(uid))
+      .filter(([, message]) => server.isChangedSince(message, cursorModSeq))
       .map(([uid, message]) => server.describeMessage(uid, message))
       .map(({ uid, seen, flagged, labels }) => ({ uid, seen, flagged, labels })),
     removedUids: [...knownUids].filter((uid) => !messages.has(uid)).map(String),
@@ -67,6 +69,7 @@ function syncMailbox(server: FakeMailServer, request: MailboxSyncRequest): Mailb
 }
 
 export function handleSync(server: FakeMailServer, body: Schemas['SyncRequest']): SyncResponse {
+  server.updateModSeqs();
   const response: SyncResponse = {
     capabilities: server.capabilities,
     mailboxList: body.includeMailboxList ? server.describeMailboxes() : null,
@@ -149,6 +152,7 @@ export function handleActions(
     affectedUids: null,
     createdPath: null,
   };
+  server.updateModSeqs();
   const results = body.actions.map((action) => {
     try {
       return { ...emptyResult, ...applyAction(server, action) };
@@ -156,6 +160,7 @@ export function handleActions(
       return { ...emptyResult, error: toErrorResponse(error) };
     }
   });
+  server.updateModSeqs();
   return { results };
 }
 

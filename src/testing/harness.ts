@@ -14,6 +14,7 @@ import { addAccount, type NewAccount } from '@/sync/accounts';
 import { createMailContext, type MailContext, type SyncExtension } from '@/sync/context';
 import { syncAllAccounts } from '@/sync/syncAccount';
 
+import { FailingDriver } from './FailingDriver';
 import type { FakeClock } from './FakeClock';
 import { FakeGateway } from './FakeGateway';
 import { FakeMailServer, type ServerKind } from './FakeMailServer';
@@ -42,6 +43,7 @@ export class TestHarness {
   readonly clock: FakeClock;
   readonly isOnline: MutableFlag;
   readonly isForeground: MutableFlag;
+  readonly database: FailingDriver;
   context: MailContext;
 
   constructor({ services, extensions }: HarnessOptions) {
@@ -49,7 +51,8 @@ export class TestHarness {
     this.clock = fakes.clock;
     this.isOnline = fakes.isOnline;
     this.isForeground = fakes.isForeground;
-    this.services = { ...fakes, fetch: this.gateway.fetch, ...services };
+    this.database = new FailingDriver(services?.database ?? fakes.database);
+    this.services = { ...fakes, fetch: this.gateway.fetch, ...services, database: this.database };
     this.context = createMailContext(this.services, extensions);
   }
 

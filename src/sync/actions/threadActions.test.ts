@@ -7,6 +7,7 @@ import { createTestHarness, selectUnified } from '@/testing/harness';
 
 import { updateAccount } from '../accounts';
 import { syncAccount } from '../syncAccount';
+import { syncMailboxes } from '../syncMailboxes';
 import { createMailbox } from './createMailbox';
 import {
   archiveThreads,
@@ -294,6 +295,40 @@ describe('with labels', () => {
 
     expect(server.listSubjects('Work')).toEqual(['Lunch']);
     expect(server.listSubjects('INBOX')).toEqual(['Lunch', 'Answer']);
+  });
+
+  describe('after another client deleted and restored a message, which replaces its UIDs', () => {
+    async function setUpStaleUid() {
+      const fixture = await setUp('gmail');
+      const { harness, context, account, server, answer } = fixture;
+      const allMail = await harness.getMailbox(account.id, 'All Mail');
+      await syncAccount(context, account.id, { mailboxIds: [allMail.id] });
+      server.moveMessage(answer, 'INBOX', 'Trash');
+      server.moveMessage(answer, 'Trash', 'INBOX');
+      await syncMailboxes(context, account.id, { selectMailbox: ({ role }) => role === 'INBOX' });
+      return fixture;
+    }
+
+    it('stars it', async () => {
+      const { harness, context, answer, getTarget } = await setUpStaleUid();
+
+      await setThreadsStarred(context, getTarget(), true);
+      await harness.sync();
+
+      expect(answer.flagged).toBe(true);
+    });
+
+    it.each([
+      ['archives', archiveThreads],
+      ['deletes', trashThreads],
+    ])('%s it', async (_, performAction) => {
+      const { harness, context, server, getTarget } = await setUpStaleUid();
+
+      await performAction(context, getTarget());
+      await harness.sync();
+
+      expect(server.listSubjects('INBOX')).toEqual([]);
+    });
   });
 
   it('archives into a label when All Mail is hidden', async () => {
