@@ -66,13 +66,31 @@ export function runRowAction(rowText: string, label: string): Promise<void> {
   );
 }
 
-export function swipe(gestureTestId: string, translationX: number): Promise<void> {
+export function swipe(
+  gestureTestId: string,
+  translationX: number,
+  finalState: State = State.END,
+): Promise<void> {
   return actAndFlush(() =>
     fireGestureHandler<PanGesture>(getByGestureTestId(gestureTestId), [
       { state: State.BEGAN },
       { state: State.ACTIVE, translationX: 0 },
       { state: State.ACTIVE, translationX },
-      { state: State.END, translationX, velocityX: 0 },
+      { state: finalState, translationX, velocityX: 0 },
     ]),
   );
+}
+
+/** The test id of the swipe gesture of the row that contains `rowText`. */
+export function getRowGestureTestId(rowText: string): string {
+  const container = screen
+    .getAllByTestId(/^swipe-/)
+    .find((each) => within(each).queryByText(rowText));
+  if (!container) throw new Error(`No row contains the text "${rowText}".`);
+  return container.props.testID;
+}
+
+export function swipeRow(rowText: string, translationX: number): Promise<void> {
+  fireEvent(getRow(rowText), 'layout', { nativeEvent: { layout: { width: 390 } } });
+  return swipe(getRowGestureTestId(rowText), translationX);
 }

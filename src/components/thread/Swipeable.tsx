@@ -45,7 +45,7 @@ export function Swipeable({
   hasFullSwipe,
   children,
 }: SwipeableProps): ReactElement {
-  const { system } = useServices();
+  const { clock, system } = useServices();
   const offset = useSharedValue(0);
   const rowWidth = useSharedValue(0);
   const expansion = useSharedValue(0);
@@ -95,11 +95,14 @@ export function Swipeable({
       return;
     }
     group.clearOpenRow(close);
+    group.removalColors.set(itemId, action.tint.fill);
     setExpandedIndex(index, true);
     expansion.set(withTiming(1, { duration: durations.fast }));
     offset.set(withTiming(-rowWidth.get(), { duration: durations.fast }));
     const isApplied = await action.run();
-    closeAfter(isApplied ? REMOVAL_TIMEOUT_MS : 0);
+    const delayMs = isApplied ? REMOVAL_TIMEOUT_MS : 0;
+    clock.schedule(() => group.removalColors.delete(itemId), delayMs);
+    closeAfter(delayMs);
   }
 
   const actions = side === 'leading' ? leadingActions : trailingActions;

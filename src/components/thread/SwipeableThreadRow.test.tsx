@@ -5,7 +5,15 @@ import { useThreadList } from '@/hooks/useThreadList';
 import type { MailView } from '@/lib/mailTypes';
 import type { FakeMailServer } from '@/testing/FakeMailServer';
 import { createTestHarness, selectUnified } from '@/testing/harness';
-import { actAndFlush, getRow, press, queryRow, runRowAction, swipe } from '@/testing/mailList';
+import {
+  actAndFlush,
+  getRow,
+  getRowGestureTestId,
+  press,
+  queryRow,
+  runRowAction,
+  swipeRow,
+} from '@/testing/mailList';
 import { renderWithProviders } from '@/testing/render';
 
 import { SwipeableThreadRow } from './SwipeableThreadRow';
@@ -15,11 +23,6 @@ interface ListOptions {
   view?: MailView;
   highlightTerms?: string[];
   prepareServer?(server: FakeMailServer): void;
-}
-
-/** The id of the only row's swipe gesture. */
-function getGestureTestId(): string {
-  return screen.getByTestId(/^swipe-/).props.testID;
 }
 
 async function renderList({ view = 'inbox', highlightTerms, prepareServer }: ListOptions = {}) {
@@ -47,10 +50,6 @@ async function renderList({ view = 'inbox', highlightTerms, prepareServer }: Lis
 
   return {
     onOpen,
-    swipeRow: async (subject: string, distance: number) => {
-      fireEvent(getRow(subject), 'layout', { nativeEvent: { layout: { width: 390 } } });
-      await swipe(getGestureTestId(), distance);
-    },
     listServerSubjects: async (path: string) => {
       await actAndFlush(harness.sync);
       return server.listSubjects(path);
@@ -63,7 +62,7 @@ describe('swipes', () => {
     ['right', 120, ['Star', 'Label']],
     ['left', -120, ['Archive', 'Delete']],
   ])('a swipe %s reveals its actions', async (_direction, distance, labels) => {
-    const { swipeRow } = await renderList();
+    await renderList();
 
     await swipeRow('Budget', distance);
 
@@ -71,7 +70,7 @@ describe('swipes', () => {
   });
 
   it('a full swipe archives', async () => {
-    const { swipeRow, listServerSubjects } = await renderList();
+    const { listServerSubjects } = await renderList();
 
     await swipeRow('Budget', -300);
 
@@ -79,7 +78,7 @@ describe('swipes', () => {
   });
 
   it('a full swipe in Sent deletes nothing', async () => {
-    const { swipeRow } = await renderList({
+    await renderList({
       view: 'sent',
       prepareServer: (server) => server.addMessage('Sent', { subject: 'Estimate' }),
     });
@@ -91,15 +90,15 @@ describe('swipes', () => {
 
   it('keeps its gesture when the row renders again', async () => {
     await renderList();
-    const { handlers } = getByGestureTestId(getGestureTestId());
+    const { handlers } = getByGestureTestId(getRowGestureTestId('Budget'));
 
     await runRowAction('Budget', 'Star');
 
-    expect(getByGestureTestId(getGestureTestId()).handlers).toBe(handlers);
+    expect(getByGestureTestId(getRowGestureTestId('Budget')).handlers).toBe(handlers);
   });
 
   it('a press on an open row does not open the conversation', async () => {
-    const { swipeRow, onOpen } = await renderList();
+    const { onOpen } = await renderList();
     await swipeRow('Budget', -120);
 
     await actAndFlush(() => fireEvent.press(getRow('Budget')));

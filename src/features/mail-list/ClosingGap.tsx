@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -7,15 +7,41 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useThreadListContext } from '@/components/thread/ThreadListProvider';
 import { getThreadRowHeight } from '@/components/thread/ThreadRow';
-import { durations } from '@/theme';
+import { durations, radius, spacing } from '@/theme';
 
-/** Starts as tall as a row and collapses. */
-export function ClosingGap(): ReactElement {
-  const height = useSharedValue(getThreadRowHeight(useWindowDimensions().fontScale));
+/** Starts as tall as the removed row and collapses. After a swipe, it continues the action's tile. */
+export function ClosingGap({ itemId }: { itemId: string }): ReactElement {
+  const { swipeGroup } = useThreadListContext();
+  const [tileColor] = useState(() => swipeGroup.removalColors.get(itemId));
+  const rowHeight = getThreadRowHeight(useWindowDimensions().fontScale);
+  const openFraction = useSharedValue(1);
+
   useEffect(() => {
-    height.set(withTiming(0, { duration: durations.normal, easing: Easing.out(Easing.cubic) }));
-  }, [height]);
-  const animatedStyle = useAnimatedStyle(() => ({ height: height.get() }));
-  return <Animated.View style={animatedStyle} />;
+    openFraction.set(
+      withTiming(0, { duration: durations.normal, easing: Easing.out(Easing.cubic) }),
+    );
+  }, [openFraction]);
+  const animatedStyle = useAnimatedStyle(() => ({
+    height: rowHeight * openFraction.get(),
+    opacity: openFraction.get(),
+  }));
+
+  return (
+    <Animated.View style={animatedStyle}>
+      {tileColor !== undefined && (
+        <View testID="closing-tile" style={[styles.tile, { backgroundColor: tileColor }]} />
+      )}
+    </Animated.View>
+  );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    inset: spacing.xs,
+    borderRadius: radius.card,
+    borderCurve: 'continuous',
+  },
+});

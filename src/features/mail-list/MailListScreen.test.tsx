@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { State } from 'react-native-gesture-handler';
 
 import { getSettings } from '@/db/settings';
 import { updateAccount } from '@/sync/accounts';
@@ -15,7 +16,9 @@ import {
   renderListRoute,
   runRowAction,
   swipe,
+  swipeRow,
 } from '@/testing/mailList';
+import { actionTints } from '@/theme';
 
 import { MailListScreen } from './MailListScreen';
 
@@ -95,6 +98,14 @@ describe('accounts', () => {
 });
 
 describe('the top bar', () => {
+  it('keeps the view when the system cancels a swipe', async () => {
+    await renderInboxes();
+
+    await swipe('top-bar-swipe', -120, State.CANCELLED);
+
+    expect(screen.getByRole('tab', { name: 'Inbox' })).toBeSelected();
+  });
+
   it('shows the next view after a tap', async () => {
     await renderInboxes();
 
@@ -131,6 +142,16 @@ describe('the top bar', () => {
 });
 
 describe('rows', () => {
+  it('collapses a swiped row in the color of its action', async () => {
+    await renderInboxes();
+
+    await swipeRow('Dinner', -300);
+
+    expect(screen.getByTestId('closing-tile')).toHaveStyle({
+      backgroundColor: actionTints.archive.fill,
+    });
+  });
+
   it('opens a conversation', async () => {
     const { harness } = await renderInboxes();
 

@@ -58,7 +58,7 @@ export function ThreadListView({
   const renderEntry = useCallback<ListRenderItem<ListEntry>>(
     ({ item }) =>
       isGap(item) ? (
-        <ClosingGap key={item.id} />
+        <ClosingGap key={item.id} itemId={item.id} />
       ) : (
         <SwipeableThreadRow item={item} isSelected={selectedIds?.has(item.id)} />
       ),
