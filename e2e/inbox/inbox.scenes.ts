@@ -122,3 +122,11 @@ scene('first sync', async ({ app, page, list, user, capture }) => {
   await page.unrouteAll();
   await addition;
 });
+
+scene('error screen', async ({ app, page, allowedConsoleErrors, capture }) => {
+  allowedConsoleErrors.push(/Failed query/);
+  await app.queryDatabase('ALTER TABLE accounts RENAME TO unreadable_accounts');
+  await page.reload();
+  await page.getByText('Something went wrong').waitFor();
+  await capture('error');
+});

@@ -2,7 +2,7 @@ import { TriangleAlert } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useTheme } from '@/theme';
+import { FallbackThemeProvider, useTheme } from '@/theme';
 
 import { EmptyState } from './EmptyState';
 
@@ -13,9 +13,17 @@ interface ErrorScreenProps {
 }
 
 /** Needs no provider, so an error boundary can show it when a provider has failed. */
-export function ErrorScreen({
+export function ErrorScreen(props: ErrorScreenProps): ReactElement {
+  return (
+    <FallbackThemeProvider>
+      <ErrorContent {...props} />
+    </FallbackThemeProvider>
+  );
+}
+
+function ErrorContent({
   title = 'Something went wrong',
-  message = 'Your mail and drafts are safe. Try again, and if this keeps happening, close Braid and open it again.',
+  message = 'Your mail and drafts are safe. If this keeps happening, close Braid and open it again.',
   onRetry,
 }: ErrorScreenProps): ReactElement {
   const { colors } = useTheme();

@@ -32,9 +32,13 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps): Rea
 /** Replaces the theme for a subtree whose ground differs from the screen's. */
 export const ThemeOverride = ThemeContext.Provider;
 
-/** Without a provider, as in the root error screen, returns the system scheme's theme. */
+/** Follows the system scheme unless a `ThemeProvider` is above it. */
+export function FallbackThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const systemScheme = useSystemScheme();
+  const theme = useContext(ThemeContext) ?? themes[systemScheme];
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 export function useTheme(): Theme {
-  return (
-    useContext(ThemeContext) ?? themes[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light']
-  );
+  return useContext(ThemeContext) ?? themes.light;
 }
