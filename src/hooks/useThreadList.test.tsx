@@ -46,6 +46,20 @@ it('keeps the existing rows when new mail arrives', async () => {
   expect(result.current.rows.map((row) => rows.includes(row))).toEqual([false, true, true, true]);
 });
 
+it('repeats a failed query on refresh, also offline', async () => {
+  const { harness, context, result } = await setUp();
+  const { database } = harness.services;
+  act(() => harness.isOnline.setValue(false));
+  await database.executeScript('alter table thread_list_entries rename to unavailable');
+  act(() => context.changes.emit('mail'));
+  await waitFor(() => expect(result.current.error).not.toBeNull());
+  await database.executeScript('alter table unavailable rename to thread_list_entries');
+
+  await act(() => result.current.refresh());
+
+  await waitFor(() => expect(result.current.error).toBeNull());
+});
+
 it('loads the next stored page, also while the list refetches', async () => {
   const { context, result } = await setUp({ recentCount: THREAD_PAGE_SIZE + 5 });
 

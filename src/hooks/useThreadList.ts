@@ -79,7 +79,7 @@ export function useThreadList(
   const selector = useStableSelector(currentSelector);
   const isOnline = useIsOnline();
 
-  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage } =
+  const { data, error, isPending, hasNextPage, isFetchingNextPage, fetchNextPage, refetch } =
     useInfiniteQuery({
       queryKey: [...THREAD_LIST_QUERY_KEY, selector],
       queryFn: ({ pageParam: after }) =>
@@ -134,6 +134,12 @@ export function useThreadList(
     else if (hasOlderOnServer && !isLoadingOlder) loadOlder();
   }, [hasNextPage, loadNextPage, hasOlderOnServer, isLoadingOlder, loadOlder]);
 
+  const refresh = useCallback(async () => {
+    // Only a change refetches the query, and a sync may bring none.
+    if (error) await refetch();
+    await refreshList(context, selector);
+  }, [context, selector, error, refetch]);
+
   return {
     rows,
     isLoading: isPending,
@@ -142,6 +148,6 @@ export function useThreadList(
     isLoadingMore: isFetchingNextPage || isLoadingOlder,
     loadMoreError: older.error,
     loadMore,
-    refresh: useCallback(() => refreshList(context, selector), [context, selector]),
+    refresh,
   };
 }

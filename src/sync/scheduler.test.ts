@@ -3,12 +3,13 @@ import { minutesToMilliseconds } from 'date-fns';
 import { REQUEST_TIMEOUT_MS } from '@/api/client';
 import { getAccount, setAccountFields } from '@/db/accounts';
 import { listPendingActions } from '@/db/pendingActions';
-import { createTestHarness } from '@/testing/harness';
+import { createTestHarness, selectUnified } from '@/testing/harness';
 
 import { FIRST_RETRY_DELAY_MS } from './actions/flush';
 import { setThreadsStarred } from './actions/threadActions';
 import { RECOVERY_DELAY_MS, startEngine } from './scheduler';
 import { updateSettings } from './settings';
+import { refreshList } from './syncList';
 
 /** Launches with one account and the default interval of 15 minutes, then delivers a message. */
 async function setUp() {
@@ -165,6 +166,16 @@ describe('recovery', () => {
     harness.gateway.failNext('POST /mail/sync', fault);
 
     context.syncRequests.emit(account.id);
+    await clock.advance(RECOVERY_DELAY_MS);
+
+    expect(await hasNewMail()).toBe(true);
+  });
+
+  it('repeats a pull to refresh that failed', async () => {
+    const { harness, context, clock, hasNewMail } = await setUp();
+    harness.gateway.failNext('POST /mail/sync', 'lostRequest');
+    await refreshList(context, selectUnified('inbox'));
+
     await clock.advance(RECOVERY_DELAY_MS);
 
     expect(await hasNewMail()).toBe(true);

@@ -1,7 +1,8 @@
 import { minutesToMilliseconds, secondsToMilliseconds } from 'date-fns';
 
 import { requiresSignIn, type GatewayErrorCode } from '@/api/errors';
-import { findAccount, listAccounts, resetInterruptedSyncs } from '@/db/accounts';
+import { listAccounts, resetInterruptedSyncs } from '@/db/accounts';
+import type { Account } from '@/db/schema/accounts';
 import { getSettings } from '@/db/settings';
 import type { Unsubscribe } from '@/services/types';
 
@@ -12,13 +13,16 @@ import { syncAccount } from './syncAccount';
 
 export const RECOVERY_DELAY_MS = secondsToMilliseconds(30);
 
-/** The values of `lastError.code` that can end without a change to the account. */
 const TRANSIENT_ERROR_CODES: GatewayErrorCode[] = [
   'gateway_unreachable',
   'service_unavailable',
   'host_unreachable',
   'timeout',
 ];
+
+function hasTransientError({ syncState, lastError }: Account): boolean {
+  return syncState === 'ERROR' && TRANSIENT_ERROR_CODES.some((code) => code === lastError?.code);
+}
 
 /** One timer per key. Setting a key replaces its timer. */
 function createTimers({ services }: MailContext) {
@@ -50,30 +54,19 @@ export function startScheduler(context: MailContext): Unsubscribe {
   const waitingAccountIds = new Set<string>();
   let lastFetchAt = services.clock.now();
 
-  /** A sync also flushes the queue, so it recovers from a failure of either. */
-  function scheduleRecovery(accountId: string, isNeeded: boolean): void {
-    timers.set(`recovery:${accountId}`, isNeeded ? RECOVERY_DELAY_MS : null, async () => {
-      if (services.isForeground.getValue()) fetchAccount(accountId);
-    });
-  }
-
-  /** `operation` rejects only for a failure on the phone, such as a database write. */
+  /**
+   * `operation` rejects only for a failure on the phone, such as a database write, which may not
+   * be stored as `lastError` either. A sync also flushes the queue, so it repeats both.
+   */
   async function recoverOnFailure(accountId: string, operation: Promise<void>): Promise<void> {
     try {
       await operation;
     } catch (error) {
-      scheduleRecovery(accountId, true);
+      timers.set(`recovery:${accountId}`, RECOVERY_DELAY_MS, async () => {
+        if (services.isForeground.getValue()) fetchAccount(accountId);
+      });
       throw error;
     }
-  }
-
-  async function syncWithRecovery(accountId: string): Promise<void> {
-    await syncAccount(context, accountId);
-    const errorCode = (await findAccount(db, accountId))?.lastError?.code;
-    scheduleRecovery(
-      accountId,
-      TRANSIENT_ERROR_CODES.some((code) => code === errorCode),
-    );
   }
 
   /** A request during a sync runs after it, because that sync may date from before a suspension. */
@@ -83,7 +76,7 @@ export function startScheduler(context: MailContext): Unsubscribe {
     runInBackground(
       context.runExclusive(`fetch:${accountId}`, () => {
         waitingAccountIds.delete(accountId);
-        return recoverOnFailure(accountId, syncWithRecovery(accountId));
+        return recoverOnFailure(accountId, syncAccount(context, accountId));
       }),
     );
   }
@@ -101,6 +94,11 @@ export function startScheduler(context: MailContext): Unsubscribe {
     // Providers lock an account after repeated failed logins.
     const accounts = (await listAccounts(db)).filter((a) => !requiresSignIn(a.lastError?.code));
     for (const account of accounts) fetchAccount(account.id);
+  }
+
+  async function fetchFailedAccounts(): Promise<void> {
+    if (!services.isForeground.getValue()) return;
+    for (const { id } of (await listAccounts(db)).filter(hasTransientError)) fetchAccount(id);
   }
 
   async function scheduleFlushes(): Promise<void> {
@@ -127,6 +125,7 @@ export function startScheduler(context: MailContext): Unsubscribe {
     context.syncRequests.subscribe(fetchAccount),
     context.changes.subscribe((topic) => {
       if (topic === 'settings') runInBackground(scheduleFetch());
+      if (topic === 'accounts') timers.set('recovery', RECOVERY_DELAY_MS, fetchFailedAccounts);
       if (topic === 'pendingActions') runInBackground(scheduleFlushes());
     }),
   ];
