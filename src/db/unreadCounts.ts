@@ -29,7 +29,7 @@ const isUnread = sql`${threadListEntries.isUnread} = 1`;
 export async function getUnloadedUnreadCounts(db: Queryable): Promise<Map<string, number>> {
   const clearedMailboxIds = new Set<string>();
   for (const { payload } of await listPendingActions(db)) {
-    if (payload.kind === 'MARK_ALL_SEEN' && !payload.flaggedOnly) {
+    if (payload.kind === 'MARK_ALL_SEEN' && !payload.filter) {
       clearedMailboxIds.add(payload.mailboxId);
     }
     if (payload.kind === 'UNDO_MARK_ALL_SEEN') clearedMailboxIds.delete(payload.mailboxId);

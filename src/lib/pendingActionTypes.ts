@@ -8,6 +8,8 @@ export type MembershipChange =
   | { kind: 'MOVE'; sourceMailboxId: string; mailboxId: string }
   | { kind: 'DELETE'; mailboxId: string };
 
+export type MarkAllFilter = 'flaggedOnly' | 'importantOnly' | 'archivedOnly';
+
 export interface MarkAllSeen {
   kind: 'MARK_ALL_SEEN';
   mailboxId: string;
@@ -17,7 +19,8 @@ export interface MarkAllSeen {
   knownUids: string[];
   /** The mail that was not stored arrived before this time. */
   unloadedBefore: number;
-  flaggedOnly: boolean;
+  /** Set for a list that is only a part of the mailbox. */
+  filter?: MarkAllFilter;
 }
 
 /** A change that leaves the state of the stored messages as it is. */

@@ -121,7 +121,9 @@ function applyAction(server: FakeMailServer, action: ServerAction): Partial<Serv
     const excludedUids = expandUidSet(action.excludedUids);
     const unread = [...messages]
       .filter(([uid]) => uid <= action.maxUid && !excludedUids.has(uid))
-      .filter(([, message]) => !message.seen && (message.flagged || !action.flaggedOnly));
+      .filter(([, message]) => !message.seen && (message.flagged || !action.flaggedOnly))
+      .filter(([, message]) => !action.importantOnly || server.findUid('Important', message))
+      .filter(([, message]) => !action.archivedOnly || !server.findUid('INBOX', message));
     for (const [, message] of unread) message.seen = true;
     return { affectedUids: compressUids(unread.map(([uid]) => String(uid))) };
   }

@@ -51,6 +51,17 @@ def _set_label(account: FixtureAccount, message: StoredMessage, action: SetLabel
         account.remove_message(message, account.get_mailbox(action.label))
 
 
+def _matches_filters(
+    account: FixtureAccount, message: StoredMessage, action: MarkAllSeenAction
+) -> bool:
+    roles = {account.get_mailbox(path).role for path in account.list_labels(message) or []}
+    return (
+        (message.flagged or not action.flagged_only)
+        and ("IMPORTANT" in roles or not action.important_only)
+        and ("INBOX" not in roles or not action.archived_only)
+    )
+
+
 def _mark_all_seen(
     account: FixtureAccount, mailbox: FixtureMailbox, action: MarkAllSeenAction
 ) -> ActionResult:
@@ -58,7 +69,7 @@ def _mark_all_seen(
     affected_uids = []
     for uid, message in mailbox.messages.items():
         is_selected = uid <= action.max_uid and uid not in excluded
-        if is_selected and not message.seen and (message.flagged or not action.flagged_only):
+        if is_selected and not message.seen and _matches_filters(account, message, action):
             message.seen = True
             affected_uids.append(str(uid))
     return ActionResult(affected_uids=affected_uids)

@@ -59,6 +59,10 @@ class MarkAllSeenAction(MailboxAction):
     max_uid: int = Field(ge=1)
     excluded_uids: UidSet = Field(default_factory=list)
     flagged_only: bool = False
+    important_only: bool = Field(default=False, description="Only on servers with labels.")
+    archived_only: bool = Field(
+        default=False, description="Leaves out the Inbox's messages. Only on servers with labels."
+    )
 
 
 class CreateMailboxAction(ApiModel):

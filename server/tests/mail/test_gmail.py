@@ -112,6 +112,18 @@ def test_fallback_archive_label_is_not_removed_while_the_all_mailbox_is_hidden(c
     assert (result.error.code, imap_server.find_commands("UID")) == ("mailbox_not_found", [])
 
 
+@pytest.mark.parametrize(
+    ("option", "expected_keys"),
+    [
+        ("important_only", r'UID 1:5 X-GM-LABELS "\\Important"'),
+        ("archived_only", r'UID 1:5 NOT X-GM-LABELS "\\Inbox"'),
+    ],
+)
+def test_mark_all_seen_selects_by_label(client, imap_server, option, expected_keys):
+    client.apply_action("mark_all_seen", max_uid=5, **{option: True})
+    assert imap_server.find_commands("UID SEARCH")[-1].endswith(expected_keys)
+
+
 def test_attachment_search_runs_on_the_server(client, imap_server):
     script_labels(imap_server, "")
     assert len(client.search_messages(has_attachment=True).messages) == 1

@@ -64,16 +64,18 @@ async function markAllSeen(
   mailbox: Mailbox,
   change: MarkAllSeen,
 ): Promise<Commit> {
-  const { flaggedOnly } = change;
   const range = await findUnloadedRange(context, mailbox, change);
-  const action = { kind: 'mark_all_seen', mailbox: mailbox.path, flaggedOnly, ...range } as const;
+  const action: ServerAction = { kind: 'mark_all_seen', mailbox: mailbox.path, ...range };
+  if (change.filter) action[change.filter] = true;
   const actions = range.maxUid > 0 ? [action] : [];
   const [result] = await sendServerActions(context, mailbox.accountId, actions);
+  // Only the server knows how much of the mailbox is still unread.
+  if (change.filter) context.syncRequests.emit(mailbox.accountId);
   return async (tx) => {
     await recordUidValidity(tx, mailbox.id, range.uidValidity);
     await setMailboxFields(tx, mailbox.id, {
       lastMarkedUids: result?.affectedUids ?? null,
-      unloadedUnreadCount: flaggedOnly ? mailbox.unloadedUnreadCount : 0,
+      unloadedUnreadCount: change.filter ? mailbox.unloadedUnreadCount : 0,
     });
   };
 }

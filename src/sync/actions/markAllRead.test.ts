@@ -75,6 +75,38 @@ it('marks only starred mail from Starred', async () => {
   expect(listUnread()).toEqual(['Old', 'Recent']);
 });
 
+describe('with labels and mail that is only on the server', () => {
+  async function setUpLabels() {
+    const harness = createTestHarness();
+    const { server } = await harness.addAccount({ kind: 'gmail', priorityEnabled: true });
+    const addOld = (path: string, subject: string) => server.addMessage(path, { ...OLD, subject });
+    addOld('INBOX', 'Ordinary');
+    server.copyMessage(addOld('INBOX', 'Important'), 'Important');
+    addOld('All Mail', 'Archived');
+    await harness.sync();
+    return { harness, context: harness.context, server };
+  }
+
+  it.each([
+    ['priority', 'Important'],
+    ['archive', 'Archived'],
+  ] as const)('marks only the mail of %s', async (view, expectedSubject) => {
+    const { harness, context, server } = await setUpLabels();
+
+    await markAllRead(context, selectUnified(view));
+    await harness.sync();
+
+    const seen = server.listMessages('All Mail').filter((message) => message.seen);
+    expect(seen).toMatchObject([{ subject: expectedSubject }]);
+  });
+
+  it.each(['priority', 'archive'] as const)('counts only the mail of %s', async (view) => {
+    const { context } = await setUpLabels();
+
+    expect(await countUnreadThreads(context, selectUnified(view))).toBe(1);
+  });
+});
+
 it('leaves out an account that is not in All inboxes', async () => {
   const { harness, context } = await setUp(RECENT);
   const excluded = await harness.addAccount({ includeInUnifiedInbox: false });

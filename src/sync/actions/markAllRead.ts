@@ -1,12 +1,15 @@
 import type { Queryable } from '@/db/database';
 import { getListKey, getLoadedSince, loadListSources, type ListSource } from '@/db/listSources';
 import { listKnownUids } from '@/db/locations';
+import { listMailboxes } from '@/db/mailboxes';
 import { deletePendingAction, findPendingAction, insertPendingAction } from '@/db/pendingActions';
+import type { Account } from '@/db/schema/accounts';
 import type { Mailbox } from '@/db/schema/mailboxes';
 import { listMergedAccountIds } from '@/db/threadItems';
 import { countUnreadRows, getUnloadedUnreadCounts, listUnreadThreadIds } from '@/db/unreadCounts';
 import { splitIntoChunks } from '@/lib/collections';
-import type { ThreadListSelector } from '@/lib/mailTypes';
+import type { MailboxRole, ThreadListSelector } from '@/lib/mailTypes';
+import type { MarkAllFilter } from '@/lib/pendingActionTypes';
 import { compressUids } from '@/lib/uidSet';
 
 import type { MailContext } from '../context';
@@ -19,20 +22,46 @@ export const MARK_ALL_CONFIRMATION_THRESHOLD = 50;
 /** Bounds one transaction. The newest threads come first, so the visible rows change at once. */
 const THREADS_PER_ACTION = 500;
 
-/** Returns the list's mailboxes that may have unread mail of the list only on the server. */
-async function listMailboxesWithUnloadedMail(
+/** A mailbox that may have unread mail of the list only on the server. */
+interface UnloadedMail {
+  mailbox: Mailbox;
+  filter?: MarkAllFilter;
+  /** Exact without `filter`. An upper bound for Priority, and 0 for Starred, where it is unknown. */
+  unreadCount: number;
+}
+
+async function listUnloadedMail(
   db: Queryable,
   sources: ListSource[],
   view: ThreadListSelector['view'],
-): Promise<Mailbox[]> {
+): Promise<UnloadedMail[]> {
   const unloadedCounts = await getUnloadedUnreadCounts(db);
+  const allMailboxes = await listMailboxes(db);
+
+  function describeUnloadedMail(account: Account, mailbox: Mailbox): UnloadedMail | null {
+    const countByRole = (role: MailboxRole) => {
+      const other = allMailboxes.find((m) => m.accountId === account.id && m.role === role);
+      return unloadedCounts.get(other?.id ?? '') ?? 0;
+    };
+    const unreadCount = unloadedCounts.get(mailbox.id);
+    if (unreadCount === undefined) return null;
+    if (view === 'starred') {
+      const isComplete = getLoadedSince(account, mailbox, view) === 0;
+      return isComplete ? null : { mailbox, filter: 'flaggedOnly', unreadCount: 0 };
+    }
+    if (view === 'priority') {
+      const importantCount = Math.min(unreadCount, countByRole('IMPORTANT'));
+      return { mailbox, filter: 'importantOnly', unreadCount: importantCount };
+    }
+    if (view === 'archive' && mailbox.role === 'ALL') {
+      const archivedCount = Math.max(0, unreadCount - countByRole('INBOX'));
+      return { mailbox, filter: 'archivedOnly', unreadCount: archivedCount };
+    }
+    return { mailbox, unreadCount };
+  }
+
   return sources.flatMap(({ account, mailboxes }) =>
-    mailboxes.filter((mailbox) => {
-      // The server cannot select "important in the Inbox" or "All Mail without the Inbox".
-      const isPartOfMailbox = view === 'priority' || (view === 'archive' && mailbox.role === 'ALL');
-      const isComplete = view === 'starred' && getLoadedSince(account, mailbox, view) === 0;
-      return unloadedCounts.has(mailbox.id) && !isPartOfMailbox && !isComplete;
-    }),
+    mailboxes.flatMap((mailbox) => describeUnloadedMail(account, mailbox) ?? []),
   );
 }
 
@@ -47,15 +76,13 @@ export async function countUnreadThreads(
     listKey: getListKey(selector),
     mergesDuplicates: (await listMergedAccountIds(db, selector.scope)).length > 0,
   });
-  if (selector.view === 'starred') return storedCount;
-  const mailboxes = await listMailboxesWithUnloadedMail(db, sources, selector.view);
-  return mailboxes.reduce((sum, mailbox) => sum + mailbox.unloadedUnreadCount, storedCount);
+  const unloadedMail = await listUnloadedMail(db, sources, selector.view);
+  return unloadedMail.reduce((sum, { unreadCount }) => sum + unreadCount, storedCount);
 }
 
 async function markUnloadedMailRead(
   context: MailContext,
-  mailbox: Mailbox,
-  flaggedOnly: boolean,
+  { mailbox, filter }: UnloadedMail,
 ): Promise<Undoable> {
   const { db, services } = context;
   const { id: mailboxId, accountId, uidValidity } = mailbox;
@@ -71,7 +98,7 @@ async function markUnloadedMailRead(
         uidValidity,
         knownUids,
         unloadedBefore,
-        flaggedOnly,
+        filter,
       },
       createdAt,
     });
@@ -102,8 +129,8 @@ export async function markAllRead(
   const threadIds = await listUnreadThreadIds(db, accountIds, getListKey(selector));
 
   const steps: Undoable[] = [];
-  for (const mailbox of await listMailboxesWithUnloadedMail(db, sources, selector.view)) {
-    steps.push(await markUnloadedMailRead(context, mailbox, selector.view === 'starred'));
+  for (const unloadedMail of await listUnloadedMail(db, sources, selector.view)) {
+    steps.push(await markUnloadedMailRead(context, unloadedMail));
   }
   for (const chunk of splitIntoChunks(threadIds, THREADS_PER_ACTION)) {
     steps.push(await setThreadsSeen(context, { threadIds: chunk }, true));

@@ -6,7 +6,7 @@ from braid.errors import ErrorCode, GatewayError
 from braid.mail.errors import ConnectionFailedError
 from braid.mail.imap.connection import ImapConnection
 from braid.mail.imap.errors import is_unexplained_refusal, translate_imap_errors
-from braid.mail.imap.labels import format_label
+from braid.mail.imap.labels import ROLE_LABELS, format_label
 from braid.mail.imap.mailboxes import create_mailbox, get_role_paths
 from braid.mail.imap.transfer import expunge_messages, run_transfer_command, transfer_messages
 from braid.mail.imap.uid_set import MAX_UID, compress_uids, expand_uids, format_uid_batches
@@ -120,6 +120,10 @@ def _mark_all_seen(connection: ImapConnection, action: MarkAllSeenAction) -> Act
     criteria = ["UNSEEN", "UID", f"1:{min(action.max_uid, MAX_UID)}"]
     if action.flagged_only:
         criteria.append("FLAGGED")
+    if action.important_only:
+        criteria += ["X-GM-LABELS", ROLE_LABELS["IMPORTANT"]]
+    if action.archived_only:
+        criteria += ["NOT", "X-GM-LABELS", ROLE_LABELS["INBOX"]]
     uids = set(connection.search_uids(criteria)).difference(expand_uids(action.excluded_uids))
     _store_value(connection, uids, "FLAGS.SILENT (\\Seen)", is_added=True)
     return ActionResult(affected_uids=compress_uids(uids))

@@ -5,7 +5,7 @@ from collections.abc import Iterable
 from braid.mail.imap.client import decode_mailbox, quote_mailbox
 from braid.models.sync import MailboxRole
 
-_ROLE_LABELS: dict[MailboxRole, str] = {
+ROLE_LABELS: dict[MailboxRole, str] = {
     "INBOX": "\\Inbox",
     "SENT": "\\Sent",
     "DRAFTS": "\\Draft",
@@ -16,7 +16,7 @@ _ROLE_LABELS: dict[MailboxRole, str] = {
 }
 # Gmail's documentation spells the label \Drafts, and its servers \Draft.
 _LABEL_ROLES: dict[str, MailboxRole] = {
-    **{label: role for role, label in _ROLE_LABELS.items()},
+    **{label: role for role, label in ROLE_LABELS.items()},
     "\\Drafts": "DRAFTS",
 }
 
@@ -40,7 +40,7 @@ def get_label_paths(
 
 def format_label(path: str, role_paths: dict[MailboxRole, str]) -> str:
     """Returns the X-GM-LABELS value for the mailbox `path`."""
-    for role, label in _ROLE_LABELS.items():
+    for role, label in ROLE_LABELS.items():
         if role_paths.get(role) == path:
             return label
     return quote_mailbox(path)
