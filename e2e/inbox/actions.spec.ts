@@ -96,6 +96,18 @@ test.describe('row actions', { tag: '@unified' }, () => {
     await expect.poll(() => user.listSubjects('Größe & Co')).toEqual(['Budget']);
   });
 
+  test('the label filter stays in position while it narrows the list', async ({ list }) => {
+    await list.runSwipeAction('Budget', 'Label');
+    const filterField = list.sheet.getByLabel('Filter labels');
+    await filterField.tap();
+    const expectedBox = await filterField.boundingBox();
+
+    await filterField.fill('no such label');
+
+    await expect(list.sheet.getByRole('checkbox')).toHaveCount(0);
+    expect(await filterField.boundingBox()).toEqual(expectedBox);
+  });
+
   test('dragging a sheet down dismisses it', async ({ list, touch }) => {
     await list.runSwipeAction('Budget', 'Label');
 

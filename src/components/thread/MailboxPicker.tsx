@@ -1,7 +1,9 @@
 import { Plus, Search, type LucideIcon } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { foldText } from '@/lib/textMatches';
+import { spacing } from '@/theme';
 
 import { ListRow } from '../ListRow';
 import { ListSection } from '../ListSection';
@@ -30,6 +32,8 @@ interface MailboxPickerProps {
 export function MailboxPicker({ noun, icon, options, onPick }: MailboxPickerProps): ReactElement {
   const [filter, setFilter] = useState('');
   const [isCreating, setIsCreating] = useState(options.length === 0);
+  // A sheet that shrank with each typed letter would move the field away from the user.
+  const [minHeight, setMinHeight] = useState(0);
   const foldedFilter = foldText(filter.trim());
   const matches = options.filter((option) =>
     foldText(`${option.location ?? ''} ${option.name}`).includes(foldedFilter),
@@ -45,7 +49,10 @@ export function MailboxPicker({ noun, icon, options, onPick }: MailboxPickerProp
     );
   }
   return (
-    <>
+    <View
+      onLayout={(event) => setMinHeight(event.nativeEvent.layout.height)}
+      style={[styles.container, filter !== '' && { minHeight }]}
+    >
       <TextField
         label={`Filter ${noun}s`}
         isLabelHidden
@@ -81,6 +88,8 @@ export function MailboxPicker({ noun, icon, options, onPick }: MailboxPickerProp
           />
         ))}
       </ListSection>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ container: { gap: spacing.md } });
