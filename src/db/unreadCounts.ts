@@ -1,4 +1,4 @@
-import { and, count, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import { isUserRole } from '@/lib/mailboxRoles';
 import { MAIL_VIEWS, UNIFIED_SCOPE, type MailView } from '@/lib/mailTypes';
@@ -10,7 +10,7 @@ import { isPriorityShown } from './listSources';
 import { listMailboxes } from './mailboxes';
 import { listPendingActions } from './pendingActions';
 import type { Mailbox } from './schema/mailboxes';
-import { threadListEntries } from './schema/threads';
+import { threadListEntries, unreadTotals, type UnreadTotal } from './schema/threads';
 import { listMergedAccountIds } from './threadItems';
 
 /** By `MailView` or mailbox id. A list with nothing unread has no key. */
@@ -40,29 +40,24 @@ export async function getUnloadedUnreadCounts(db: Queryable): Promise<Map<string
   return new Map(mailboxes.map((mailbox) => [mailbox.id, mailbox.unloadedUnreadCount]));
 }
 
-function isUnreadInList(accountIds: string[], listKey: string): SQL | undefined {
-  return and(
-    isUnread,
-    inList(threadListEntries.accountId, accountIds),
-    eq(threadListEntries.listKey, listKey),
-  );
+interface CountedList {
+  accountIds: string[];
+  listKey: string;
+  mergesDuplicates: boolean;
+}
+
+function sumTotals(totals: UnreadTotal[], list: CountedList): number {
+  let sum = 0;
+  for (const total of totals.filter(({ listKey }) => listKey === list.listKey)) {
+    const copyCount = total.accountIds.filter((id) => list.accountIds.includes(id)).length;
+    sum += total.rowCount * (list.mergesDuplicates ? Math.min(copyCount, 1) : copyCount);
+  }
+  return sum;
 }
 
 /** Counts the stored unread rows of one list. */
-export async function countUnreadRows(
-  db: Queryable,
-  list: { accountIds: string[]; listKey: string; mergesDuplicates: boolean },
-): Promise<number> {
-  const { duplicateKey, threadId } = threadListEntries;
-  const [row] = await db
-    .select({
-      rowCount: list.mergesDuplicates
-        ? sql<number>`count(distinct coalesce(${duplicateKey}, ${threadId}))`
-        : count(),
-    })
-    .from(threadListEntries)
-    .where(isUnreadInList(list.accountIds, list.listKey));
-  return row?.rowCount ?? 0;
+export async function countUnreadRows(db: Queryable, list: CountedList): Promise<number> {
+  return sumTotals(await db.select().from(unreadTotals), list);
 }
 
 /** Returns the unread threads of one list, newest first. */
@@ -74,7 +69,13 @@ export async function listUnreadThreadIds(
   const rows = await db
     .select({ threadId: threadListEntries.threadId })
     .from(threadListEntries)
-    .where(isUnreadInList(accountIds, listKey))
+    .where(
+      and(
+        isUnread,
+        inList(threadListEntries.accountId, accountIds),
+        eq(threadListEntries.listKey, listKey),
+      ),
+    )
     .orderBy(desc(threadListEntries.sortDate));
   return rows.map((row) => row.threadId);
 }
@@ -96,22 +97,20 @@ export async function getUnreadCounts(db: Queryable): Promise<UnreadCounts> {
   const byAccount = Object.fromEntries(accounts.map(({ id }) => [id, {} as CountsByList]));
   const unified: CountsByList = {};
 
-  const { accountId, listKey } = threadListEntries;
-  const storedCounts = await db
-    .select({ accountId, listKey, threadCount: count() })
-    .from(threadListEntries)
-    .where(and(isUnread, ne(listKey, ALL_THREADS_KEY)))
-    .groupBy(accountId, listKey);
-  for (const row of storedCounts) addCount(byAccount[row.accountId], row.listKey, row.threadCount);
+  const totals = await db
+    .select()
+    .from(unreadTotals)
+    .where(ne(unreadTotals.listKey, ALL_THREADS_KEY));
+  for (const { accountIds, listKey, rowCount } of totals) {
+    for (const accountId of accountIds) addCount(byAccount[accountId], listKey, rowCount);
+  }
 
   const mergesDuplicates = (await listMergedAccountIds(db, UNIFIED_SCOPE)).length > 0;
   for (const view of MAIL_VIEWS) {
     const accountIds = unifiedAccounts
-      .filter((account) => byAccount[account.id]?.[view])
       .filter((account) => view !== 'priority' || isPriorityShown(account))
       .map((account) => account.id);
-    if (accountIds.length === 0) continue;
-    unified[view] = await countUnreadRows(db, { accountIds, listKey: view, mergesDuplicates });
+    addCount(unified, view, sumTotals(totals, { accountIds, listKey: view, mergesDuplicates }));
   }
 
   const unloadedCounts = await getUnloadedUnreadCounts(db);

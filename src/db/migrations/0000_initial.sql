@@ -277,7 +277,7 @@ CREATE TABLE `thread_list_entries` (
 );
 --> statement-breakpoint
 CREATE INDEX `thread_list_entries_order` ON `thread_list_entries` (`account_id`,`list_key`,`sort_date`,`thread_id`);--> statement-breakpoint
-CREATE INDEX `thread_list_entries_unread` ON `thread_list_entries` (`account_id`,`list_key`,`duplicate_key`,`thread_id`) WHERE is_unread = 1;--> statement-breakpoint
+CREATE INDEX `thread_list_entries_unread` ON `thread_list_entries` (`account_id`,`list_key`,`sort_date`) WHERE is_unread = 1;--> statement-breakpoint
 CREATE INDEX `thread_list_entries_duplicate` ON `thread_list_entries` (`duplicate_key`,`list_key`,`account_id`) WHERE duplicate_key is not null;--> statement-breakpoint
 CREATE TABLE `thread_references` (
 	`account_id` text NOT NULL,
@@ -296,4 +296,10 @@ CREATE TABLE `threads` (
 );
 --> statement-breakpoint
 CREATE INDEX `threads_account` ON `threads` (`account_id`);--> statement-breakpoint
-CREATE INDEX `threads_merged_into` ON `threads` (`merged_into_id`) WHERE merged_into_id is not null;
+CREATE INDEX `threads_merged_into` ON `threads` (`merged_into_id`) WHERE merged_into_id is not null;--> statement-breakpoint
+CREATE TABLE `unread_totals` (
+	`list_key` text NOT NULL,
+	`account_ids` text NOT NULL,
+	`row_count` integer NOT NULL,
+	PRIMARY KEY(`list_key`, `account_ids`)
+);

@@ -64,7 +64,7 @@ export const threadListEntries = sqliteTable(
       table.threadId,
     ),
     index('thread_list_entries_unread')
-      .on(table.accountId, table.listKey, table.duplicateKey, table.threadId)
+      .on(table.accountId, table.listKey, table.sortDate)
       .where(sql`is_unread = 1`),
     index('thread_list_entries_duplicate')
       .on(table.duplicateKey, table.listKey, table.accountId)
@@ -72,4 +72,20 @@ export const threadListEntries = sqliteTable(
   ],
 );
 
+/**
+ * Counts the unread rows of each list by the accounts that hold them: one account, or several for
+ * duplicate threads. Triggers on `thread_list_entries` maintain it.
+ */
+export const unreadTotals = sqliteTable(
+  'unread_totals',
+  {
+    listKey: text().notNull(),
+    /** Sorted. */
+    accountIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+    rowCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.listKey, table.accountIds] })],
+);
+
 export type ThreadListEntry = typeof threadListEntries.$inferSelect;
+export type UnreadTotal = typeof unreadTotals.$inferSelect;
