@@ -1,8 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createHarness, pressControl, renderScreen, typeText } from './testing/renderCompose';
+import {
+  advanceClock,
+  createHarness,
+  pressControl,
+  renderScreen,
+  typeText,
+} from './testing/renderCompose';
 
 const MEGABYTE = 1024 * 1024;
+const IMPORT_DURATION_MS = 2000;
 
 async function renderCompose() {
   const { harness } = await createHarness();
@@ -62,6 +69,22 @@ it('stores the draft before the picker opens', async () => {
   await pressControl(harness, 'Attach photos');
 
   expect(await harness.listDrafts()).toMatchObject([{ body: 'Last words' }]);
+});
+
+it('saves a draft with the photos that were still being imported', async () => {
+  const harness = await renderCompose();
+  const { clock, services } = harness;
+  const { pickImages } = services.images;
+  services.images.pickImages = () =>
+    new Promise((resolve) => clock.schedule(() => resolve(pickImages()), IMPORT_DURATION_MS));
+  harness.pickPhoto('Slow.jpg', MEGABYTE);
+  await pressControl(harness, 'Attach photos');
+
+  await pressControl(harness, 'Close');
+  await pressControl(harness, 'Save draft');
+  await advanceClock(harness, IMPORT_DURATION_MS);
+
+  expect(await harness.listDrafts()).toMatchObject([{ attachments: [{ filename: 'Slow.jpg' }] }]);
 });
 
 it('warns above 10 MB', async () => {

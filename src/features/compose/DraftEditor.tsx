@@ -62,7 +62,7 @@ export function DraftEditor({
   const form = useComposeForm(draft, { onSend: sendDraft, onInvalid: revealErrors });
   useAutosave(form, autosaver);
   const attachments = useDraftAttachments(draft.id, form, autosaver);
-  const closeDraft = useCloseDraft(opened, form, autosaver, onClose);
+  const closeDraft = useCloseDraft(opened, form, autosaver, attachments, onClose);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
   useAndroidBack(useIsFocused(), closeDraft);
 

@@ -1,4 +1,5 @@
 import { FilePen, Trash2 } from 'lucide-react-native';
+import { useRef } from 'react';
 
 import { useDialogs } from '@/components/overlay/DialogProvider';
 import { useToast } from '@/components/overlay/ToastProvider';
@@ -11,17 +12,20 @@ import type { OpenedDraft } from '@/sync/drafts/openDraft';
 import { toDraftContent } from './composeValues';
 import { isEdited, SAVE_FAILURE_TOAST } from './useAutosave';
 import type { ComposeForm } from './useComposeForm';
+import type { DraftAttachments } from './useDraftAttachments';
 
 /** Returns a function that closes the screen, asking first if there is anything to keep. */
 export function useCloseDraft(
   { draft, isStored }: OpenedDraft,
   form: ComposeForm,
   autosaver: Autosaver,
+  attachments: DraftAttachments,
   onClose: () => void,
 ): () => void {
   const context = useMailContext();
   const dialogs = useDialogs();
   const showToast = useToast();
+  const isClosing = useRef(false);
 
   async function askAndClose(): Promise<void> {
     const choice = await dialogs.choose({
@@ -35,6 +39,7 @@ export function useCloseDraft(
     if (choice === null) return;
 
     if (choice === 'save') {
+      await attachments.waitForImports();
       autosaver.schedule(toDraftContent(form.state.values));
       await autosaver.flush();
       await saveDraft(context, draft.id);
@@ -47,7 +52,9 @@ export function useCloseDraft(
   }
 
   async function close(): Promise<void> {
-    if (!isStored && !isEdited(form)) {
+    if (attachments.isAdding) {
+      await askAndClose();
+    } else if (!isStored && !isEdited(form)) {
       await autosaver.stop();
       await deleteLocalDraft(context, draft.id);
       onClose();
@@ -58,11 +65,18 @@ export function useCloseDraft(
     }
   }
 
-  return () =>
-    runInBackground(
-      close().catch((error: unknown) => {
-        showToast(SAVE_FAILURE_TOAST);
-        throw error;
-      }),
-    );
+  async function closeOnce(): Promise<void> {
+    if (isClosing.current) return;
+    isClosing.current = true;
+    try {
+      await close();
+    } catch (error) {
+      showToast(SAVE_FAILURE_TOAST);
+      throw error;
+    } finally {
+      isClosing.current = false;
+    }
+  }
+
+  return () => runInBackground(closeOnce());
 }

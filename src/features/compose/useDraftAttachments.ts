@@ -17,6 +17,8 @@ export interface DraftAttachments {
   isReducing: boolean;
   isDownloading: boolean;
   addPhotos(): void;
+  /** Resolves once every picked photo is in the form or has failed. */
+  waitForImports(): Promise<void>;
   reducePhotos(): void;
   /** Downloads the attachments of a forwarded message or server draft that are still missing. */
   downloadMissing(): void;
@@ -42,19 +44,22 @@ export function useDraftAttachments(
   }
 
   // Images are processed one at a time, because each takes tens of megabytes while decoded.
+  async function importPickedImages(): Promise<void> {
+    // The system may kill the app while the picker is open.
+    await autosaver.flush();
+    let failedCount = 0;
+    for (const image of await services.images.pickImages()) {
+      await importImage(services, draftId, image).then(
+        (attachment) => form.setFieldValue('attachments', (current) => [...current, attachment]),
+        () => (failedCount += 1),
+      );
+    }
+    if (failedCount > 0) showError(`Couldn’t add ${formatQuantity(failedCount, 'photo')}.`);
+  }
+
+  const importLockKey = `draft-import:${draftId}`;
   const adding = useMutation({
-    async mutationFn() {
-      // The system may kill the app while the picker is open.
-      await autosaver.flush();
-      let failedCount = 0;
-      for (const image of await services.images.pickImages()) {
-        await importImage(services, draftId, image).then(
-          (attachment) => form.setFieldValue('attachments', (current) => [...current, attachment]),
-          () => (failedCount += 1),
-        );
-      }
-      if (failedCount > 0) showError(`Couldn’t add ${formatQuantity(failedCount, 'photo')}.`);
-    },
+    mutationFn: () => context.runExclusive(importLockKey, importPickedImages),
     onError: () => showError('Couldn’t open your photos. Try again.'),
   });
 
@@ -88,6 +93,7 @@ export function useDraftAttachments(
     isReducing: reducing.isPending,
     isDownloading,
     addPhotos: () => adding.mutate(),
+    waitForImports: () => context.runExclusive(importLockKey, async () => {}),
     reducePhotos: () => reducing.mutate(),
     downloadMissing: () => downloadMissing(),
     remove: (attachmentId) =>
