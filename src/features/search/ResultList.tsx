@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ListCell } from '@/components/ListCell';
 import { useBottomBarInset } from '@/components/Screen';
@@ -40,7 +41,9 @@ export function ResultList({
   const bottomInset = useBottomBarInset();
   const listRef = useRef<FlashListRef<SearchResult>>(null);
   const [floatingCardHeight, setFloatingCardHeight] = useState(0);
-  const isCardFloating = canCardFloat && results.length > MAX_ROWS_ABOVE_CARD;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isCardFloating =
+    canCardFloat && (isKeyboardVisible || results.length > MAX_ROWS_ABOVE_CARD);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
 
@@ -84,12 +87,14 @@ export function ResultList({
         contentContainerStyle={{ paddingBottom: bottomInset }}
       />
       {isCardFloating && (
-        <View
+        <KeyboardStickyView
+          testID="floating-server-card"
+          offset={{ opened: bottomInset - spacing.sm }}
           onLayout={(event) => setFloatingCardHeight(event.nativeEvent.layout.height)}
           style={[styles.floatingCard, { bottom: bottomInset }]}
         >
           {renderServerCard(true)}
-        </View>
+        </KeyboardStickyView>
       )}
     </View>
   );

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useListChoiceStore } from '@/hooks/useListSelection';
 import { MAX_SERVER_SEARCH_TERMS, SERVER_PAGE_SIZE } from '@/sync/search/serverSearch';
@@ -40,6 +41,20 @@ describe('Search server', () => {
 
     expect(screen.getByText('On this phone and the server · 2')).toBeOnTheScreen();
     expect(screen.getByText('That’s every match in Inbox and Archive.')).toBeOnTheScreen();
+  });
+
+  it('floats above the open keyboard, however few the results', async () => {
+    const keyboardStateMock = jest.mocked(useKeyboardState);
+    const harness = createTestHarness();
+    const { server } = await harness.addAccount();
+    server.addMessage('INBOX', { subject: 'Lease' });
+
+    await keyboardStateMock.withImplementation(
+      () => true,
+      () => renderSearch(harness, { initialInput: 'lease' }),
+    );
+
+    expect(screen.getByTestId('floating-server-card')).toContainElement(getServerCard());
   });
 
   it('sends the parsed terms and the filters', async () => {
