@@ -1,6 +1,7 @@
-import { and, desc, eq, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import type { SearchFilters, SearchTerm } from '@/lib/search/query';
+import { isValidEmail } from '@/lib/compose/recipients';
+import type { SearchQuery, SearchTerm } from '@/lib/search/query';
 import { buildMatchExpression } from '@/lib/search/tokens';
 
 import { inList, type Queryable } from '../database';
@@ -18,15 +19,35 @@ const BATCH_SIZE = 100;
 
 const matchColumns = { messageId: messages.id, threadId: messages.threadId, date: messages.date };
 
+/**
+ * Makes `from:` and `to:` with a whole address match from the address's first character. The
+ * index and the servers also find ann@example.com inside jo.ann@example.com.
+ */
+function buildAddressCondition({ field, text }: SearchTerm): SQL | undefined {
+  if (!isValidEmail(text)) return undefined;
+  const startsWithText = (email: SQLWrapper): SQL =>
+    sql`instr(lower(${email}), ${text.toLowerCase()}) = 1`;
+  if (field === 'sender') return startsWithText(messages.senderEmail);
+  if (field !== 'recipient') return undefined;
+  const isRecipient = startsWithText(sql`recipient.value ->> 'email'`);
+  return or(
+    ...[messages.to, messages.cc, messages.bcc].map(
+      (column) =>
+        sql`exists (select 1 from json_each(${column}) as recipient where ${isRecipient})`,
+    ),
+  );
+}
+
 /** `retainedMessageIds` pass the unread filter although they are read. */
 export function buildMessageCondition(
   mailboxIds: string[],
-  filters: SearchFilters,
+  { terms, filters }: SearchQuery,
   retainedMessageIds: string[],
 ): SQL | undefined {
   const isInMailboxes = inList(sql`mailbox.value`, mailboxIds);
   const isUnread = or(eq(messages.seen, false), inList(messages.id, retainedMessageIds));
   return and(
+    ...terms.map(buildAddressCondition),
     filters.unread ? isUnread : undefined,
     filters.flagged ? eq(messages.flagged, true) : undefined,
     filters.hasAttachment ? eq(messages.hasAttachment, true) : undefined,

@@ -120,7 +120,7 @@ async function runSearch(db: Queryable, search: ThreadSearch): Promise<SearchRes
   const { query, scope, maxResultCount, serverMessageIds = [], retainedMessageIds = [] } = search;
   const mailboxes = await listLocalMailboxes(db, scope);
   const mailboxIds = mailboxes.map(({ id }) => id);
-  const condition = buildMessageCondition(mailboxIds, query.filters, retainedMessageIds);
+  const condition = buildMessageCondition(mailboxIds, query, retainedMessageIds);
   const matches = selectMatchPerThread(
     await listIndexMatches(db, query.terms, condition, maxResultCount + 1),
     await listMatchesByIds(db, serverMessageIds, condition),
