@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 
 import { imageService } from '@/services/expo/images';
 import { createObservableFlag, type MutableFlag } from '@/services/observableFlag';
-import { systemClock } from '@/services/systemClock';
 import type { Services } from '@/services/types';
 import type { MailContext } from '@/sync/context';
 
@@ -20,6 +19,7 @@ import { FrameDocumentView, FrameHtmlView } from './FrameViews';
 import { createLocalStore } from './keyValueStore';
 import { popupOAuthPrompt } from './oauthPrompt';
 import type { PreviewBridge } from './previewBridge';
+import { StoppableClock } from './StoppableClock';
 
 export interface Preview {
   services: Services;
@@ -53,6 +53,7 @@ export async function createPreview(): Promise<Preview> {
   const files = await openFileService(isFirstLaunch);
   const contacts = new FakeContactsService(demoContacts);
   const system = new FakeSystemService(!testOptions);
+  const clock = new StoppableClock();
   const connection = createConnectionFlag();
   const isForeground = createObservableFlag(true);
   document.addEventListener('visibilitychange', () => isForeground.setValue(!document.hidden));
@@ -71,7 +72,7 @@ export async function createPreview(): Promise<Preview> {
     oauth: popupOAuthPrompt,
     isOnline: createObservableFlag(true),
     isForeground,
-    clock: systemClock,
+    clock,
     createUuid: randomUUID,
     HtmlView: FrameHtmlView,
     DocumentView: FrameDocumentView,
@@ -88,6 +89,7 @@ export async function createPreview(): Promise<Preview> {
       listSystemCalls: () => system.calls,
       updateContacts: (changes) => contacts.update(changes),
       setForeground: isForeground.setValue,
+      stopClock: () => clock.stop(),
     }),
   };
 }

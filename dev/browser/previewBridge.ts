@@ -12,6 +12,7 @@ export interface PreviewBridge extends DevCommands {
   listSystemCalls(): SystemCall[];
   updateContacts(changes: Partial<ContactsState>): void;
   setForeground(isForeground: boolean): void;
+  stopClock(): void;
 }
 
 declare global {

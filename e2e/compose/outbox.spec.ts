@@ -5,6 +5,7 @@ test.describe('outbox', { tag: '@compose' }, () => {
   test('Undo reopens the message unsent', async ({ app, user, recipient, composer }) => {
     await app.addAccount(user);
     await composer.write({ to: recipient.email, body: 'Too hasty' });
+    await app.stopClock();
     await composer.send();
 
     await composer.getButton('Undo').tap();

@@ -50,6 +50,11 @@ export class App {
     return this.page.evaluate((value) => window.braid.setForeground(value), isForeground);
   }
 
+  /** Until the next launch, no toast expires and no undo window ends. Animations continue. */
+  stopClock(): Promise<void> {
+    return this.page.evaluate(() => window.braid.stopClock());
+  }
+
   updateContacts(changes: Partial<ContactsState>): Promise<void> {
     return this.page.evaluate((value) => window.braid.updateContacts(value), changes);
   }
