@@ -113,7 +113,7 @@ scene('first sync', async ({ app, page, list, user, capture }) => {
   await page.route('**/mail/sync', (route) => void heldRoutes.push(route));
   const addition = app.addAccount(user, { shortName: 'Work' });
   await page.getByRole('progressbar', { name: 'Loading messages' }).waitFor();
-  await capture('inbox-loading');
+  await capture('inbox-loading', { isLoading: true });
 
   await heldRoutes.shift()?.continue();
   await list.rows.first().waitFor();

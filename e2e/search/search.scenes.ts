@@ -34,7 +34,7 @@ scene('search states', async ({ page, app, demo, capture }) => {
   const heldRoutes: Route[] = [];
   await page.route(SEARCH_URL, (route) => void heldRoutes.push(route));
   await search.serverButton.tap();
-  await capture('search-searching');
+  await capture('search-searching', { isLoading: true });
   await Promise.all(heldRoutes.map((route) => route.continue()));
   await page.unroute(SEARCH_URL);
 
