@@ -11,6 +11,7 @@ import { messageLocations, messages } from './schema/messages';
 export interface UnresolvedLocation {
   messageId: string;
   mailboxId: string;
+  messageIdHeader: string | null;
   receivedAt: number;
   /** True for a Sent copy that the server has not reported yet. */
   isLocalCopy: boolean;
@@ -92,6 +93,7 @@ async function listUnresolvedWhere(db: Queryable, condition: SQL): Promise<Unres
     .select({
       messageId: messageLocations.messageId,
       mailboxId: messageLocations.mailboxId,
+      messageIdHeader: messages.messageIdHeader,
       receivedAt: messages.receivedAt,
       identityKey: messages.identityKey,
     })

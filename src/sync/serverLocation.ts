@@ -1,30 +1,71 @@
 import { GatewayError } from '@/api/errors';
+import { requestSearch } from '@/api/mail';
 import type { ServerLocation } from '@/api/types';
 import {
   listLocationsByMessage,
   listUnresolvedOfMessages,
   type UnresolvedLocation,
 } from '@/db/locations';
-import { INBOX_PATH, loadAccountMailboxes } from '@/db/mailboxes';
+import { findMailbox, INBOX_PATH, listMailboxes, loadAccountMailboxes } from '@/db/mailboxes';
 import { findMessage } from '@/db/messages';
 import { groupBy } from '@/lib/collections';
 
 import type { MailContext } from './context';
+import { withAuthorization } from './credentials';
+import { storeServerSummaries } from './storeMessages';
 import { syncMailboxes } from './syncMailboxes';
 
-/** Syncs each mailbox of `locations` far enough back to find their UIDs or prove them gone. */
+/** Returns those of `locations` that are still unresolved and older than the synced range. */
+async function listUncovered(
+  { db }: MailContext,
+  accountId: string,
+  locations: UnresolvedLocation[],
+): Promise<UnresolvedLocation[]> {
+  const mailboxIds = new Set(locations.map((location) => location.mailboxId));
+  const mailboxes = (await listMailboxes(db, accountId)).filter(({ id }) => mailboxIds.has(id));
+  const messageIds = locations.map((location) => location.messageId);
+  return (await listUnresolvedOfMessages(db, messageIds)).filter(({ mailboxId, receivedAt }) =>
+    mailboxes.some(({ id, syncedSince }) => id === mailboxId && receivedAt < (syncedSince ?? 0)),
+  );
+}
+
+async function searchLocation(context: MailContext, location: UnresolvedLocation): Promise<void> {
+  const { mailboxId, messageIdHeader } = location;
+  const mailbox = await findMailbox(context.db, mailboxId);
+  if (!mailbox || messageIdHeader === null) return;
+  const { uidValidity, messages } = await withAuthorization(context, mailbox.accountId, (headers) =>
+    requestSearch(context.gateway, headers, {
+      mailbox: mailbox.path,
+      criteria: { messageIdHeader },
+    }),
+  );
+  await storeServerSummaries(context, mailboxId, uidValidity, messages);
+}
+
+/**
+ * Finds the UIDs of `locations` or proves them gone. Syncing a mailbox back to an old message can
+ * fetch years of mail, so it comes after a regular sync and a search by Message-ID.
+ */
 export async function syncUnresolvedLocations(
   context: MailContext,
   accountId: string,
   locations: UnresolvedLocation[],
 ): Promise<void> {
-  const locationsByMailbox = groupBy(locations, (location) => location.mailboxId);
+  const mailboxIds = new Set(locations.map((location) => location.mailboxId));
+  await syncMailboxes(context, accountId, { selectMailbox: ({ id }) => mailboxIds.has(id) });
+
+  for (const location of await listUncovered(context, accountId, locations)) {
+    await context.runExclusive(accountId, () => searchLocation(context, location));
+  }
+
+  const uncovered = await listUncovered(context, accountId, locations);
+  const uncoveredByMailbox = groupBy(uncovered, (location) => location.mailboxId);
   await syncMailboxes(context, accountId, {
-    selectMailbox: (mailbox) => locationsByMailbox.has(mailbox.id),
-    getSince: (mailbox) =>
-      (locationsByMailbox.get(mailbox.id) ?? []).reduce(
+    selectMailbox: ({ id }) => uncoveredByMailbox.has(id),
+    getSince: ({ id }) =>
+      (uncoveredByMailbox.get(id) ?? []).reduce(
         (since, location) => Math.min(since, location.receivedAt),
-        mailbox.syncedSince ?? Infinity,
+        Infinity,
       ),
   });
 }
