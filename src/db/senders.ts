@@ -1,8 +1,8 @@
 import { and, desc, eq, exists, max, ne, notInArray, or, sql, type SQLWrapper } from 'drizzle-orm';
 
+import { getSenderFacts, type SenderFacts } from '@/lib/avatars/resolveAvatar';
 import { isInRole } from '@/lib/mailboxRoles';
 import type { ThreadListItem } from '@/lib/mailTypes';
-import { getSenderFacts, type SenderFacts } from '@/lib/resolveAvatar';
 
 import type { Queryable } from './database';
 import { loadAccountMailboxes } from './mailboxes';

@@ -7,7 +7,7 @@ import {
   resolveAvatar,
   type AvatarPerson,
   type ResolvedAvatar,
-} from '@/lib/resolveAvatar';
+} from '@/lib/avatars/resolveAvatar';
 import { getAvatarStore, requestLogo, type AvatarState } from '@/sync/avatars/avatarStore';
 
 import { useMailContext } from './useMailContext';

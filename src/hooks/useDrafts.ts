@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { listDrafts } from '@/db/drafts';
+import { listDrafts } from '@/db/compose/drafts';
 import type { DraftSummary } from '@/db/schema/drafts';
 import { getThreadDetail } from '@/db/threads';
 import { runInBackground } from '@/sync/context';

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { listDrafts } from '@/db/drafts';
+import { listDrafts } from '@/db/compose/drafts';
 import type { DraftSummary } from '@/db/schema/drafts';
 import { DRAFTS_TOPIC } from '@/sync/drafts/draftCommands';
 import { OUTBOX_STATES } from '@/sync/outbox/outboxCommands';

@@ -1,4 +1,4 @@
-import { deleteAliasRow, setDefaultAlias, upsertAlias } from '@/db/aliases';
+import { deleteAliasRow, setDefaultAlias, upsertAlias } from '@/db/compose/aliases';
 import type { Alias } from '@/db/schema/accounts';
 
 import type { MailContext } from './context';

@@ -1,6 +1,6 @@
 import type { OutgoingMessage } from '@/api/outgoing';
 import type { Schemas } from '@/api/types';
-import { listDrafts } from '@/db/drafts';
+import { listDrafts } from '@/db/compose/drafts';
 import type { Draft, DraftSummary } from '@/db/schema/drafts';
 import type { DraftContent } from '@/lib/compose/types';
 import type { FileService, ImageService, PickedImage, Unsubscribe } from '@/services/types';

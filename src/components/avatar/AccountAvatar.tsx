@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Account } from '@/db/schema/accounts';
 import { useAvatar } from '@/hooks/useAvatar';
-import { getInitials } from '@/lib/initials';
+import { getInitials } from '@/lib/avatars/initials';
 import { applyOpacity, getAccountColor, radius, useTheme } from '@/theme';
 
 import { ROW_AVATAR_SIZE } from './Avatar';

@@ -2,8 +2,8 @@ import { useMemo, type ReactElement } from 'react';
 
 import { useAvatar } from '@/hooks/useAvatar';
 import { useSettings } from '@/hooks/useSettings';
-import { getColorSeed, getInitials } from '@/lib/initials';
-import type { AvatarPerson, SenderFacts } from '@/lib/resolveAvatar';
+import { getColorSeed, getInitials } from '@/lib/avatars/initials';
+import type { AvatarPerson, SenderFacts } from '@/lib/avatars/resolveAvatar';
 import { useTheme } from '@/theme';
 
 import { AvatarFace } from './AvatarFace';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 import { useMailContext } from '@/hooks/useMailContext';
-import type { AvatarKind, ResolvedAvatar } from '@/lib/resolveAvatar';
+import type { AvatarKind, ResolvedAvatar } from '@/lib/avatars/resolveAvatar';
 import { reportBrokenImage } from '@/sync/avatars/avatarStore';
 import { durations, fontFamilies, themes, useTheme, type Tint } from '@/theme';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAvatar } from '@/hooks/useAvatar';
 import { useSettings } from '@/hooks/useSettings';
-import { getSenderFacts, type AvatarPerson } from '@/lib/resolveAvatar';
+import { getSenderFacts, type AvatarPerson } from '@/lib/avatars/resolveAvatar';
 import { useTheme } from '@/theme';
 
 import { ROW_AVATAR_SIZE, VisibleAvatar } from './Avatar';

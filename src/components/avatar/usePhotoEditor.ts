@@ -2,7 +2,7 @@ import { ImagePlus, Trash2 } from 'lucide-react-native';
 
 import { useAvatarState } from '@/hooks/useAvatar';
 import { useMailContext } from '@/hooks/useMailContext';
-import { getPhotoKey } from '@/lib/resolveAvatar';
+import { getPhotoKey } from '@/lib/avatars/resolveAvatar';
 import { choosePhoto, removePhoto } from '@/sync/avatars/chosenPhotos';
 
 import { useDialogs } from '../overlay/DialogProvider';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useAvatar } from '@/hooks/useAvatar';
+import { getSenderFacts } from '@/lib/avatars/resolveAvatar';
 import { formatListDate } from '@/lib/formatDate';
 import type { ThreadListItem } from '@/lib/mailTypes';
-import { getSenderFacts } from '@/lib/resolveAvatar';
 import { actionTints, maxFontScale, radius, spacing, useTheme } from '@/theme';
 
 import { AccountDot } from '../AccountDot';

@@ -1,5 +1,5 @@
+import { getNameWords } from '@/lib/avatars/initials';
 import { formatQuantity } from '@/lib/formatQuantity';
-import { getNameWords } from '@/lib/initials';
 import type { Participant, ThreadListItem } from '@/lib/mailTypes';
 
 /** Returns the participants other than the user, or the user if nobody else takes part. */

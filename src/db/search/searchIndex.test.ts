@@ -7,7 +7,7 @@ import { flushPromises } from '@/testing/FakeClock';
 import { createTestHarness } from '@/testing/harness';
 import { searchStoredMail, searchSubjects } from '@/testing/search';
 
-import { insertMessageBody, setMessagePreview } from '../messageBodies';
+import { insertMessageBody, setMessagePreview } from '../reading/messageBodies';
 import { searchQueue } from '../schema/search';
 import { INDEX_BATCH_SIZE, indexNextBatch, messageSearch, updateSearchIndex } from './searchIndex';
 

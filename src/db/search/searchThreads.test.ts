@@ -6,7 +6,7 @@ import { daysAgo, minutesAgo } from '@/testing/builders';
 import { createTestHarness } from '@/testing/harness';
 import { DEFAULT_SEARCH_SCOPE, searchStoredMail, searchSubjects } from '@/testing/search';
 
-import { insertMessageBody } from '../messageBodies';
+import { insertMessageBody } from '../reading/messageBodies';
 import { searchThreads } from './searchThreads';
 
 const PDF = {

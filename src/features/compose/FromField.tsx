@@ -8,13 +8,13 @@ import { useDialogs } from '@/components/overlay/DialogProvider';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import { useAccounts } from '@/hooks/useAccounts';
-import { useIdentities } from '@/hooks/useIdentities';
 import { switchSignature } from '@/lib/compose/identities';
 import { isSameEmail } from '@/lib/compose/recipients';
 import { getAccountColor, spacing, useTheme } from '@/theme';
 
 import { FIELD_HEIGHT, FieldRow } from './FieldRow';
 import type { ComposeForm } from './useComposeForm';
+import { useIdentities } from './useIdentities';
 
 export function FromField({ form }: { form: ComposeForm }): ReactElement {
   const { colors } = useTheme();

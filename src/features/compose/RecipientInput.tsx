@@ -5,7 +5,6 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import { Input } from '@/components/TextField';
-import { useRankedContacts } from '@/hooks/useRankedContacts';
 import { suggestContacts } from '@/lib/compose/contactRanking';
 import { isValidEmail, listRecipients } from '@/lib/compose/recipients';
 import type { RecipientField } from '@/lib/compose/types';
@@ -15,6 +14,7 @@ import { FIELD_HEIGHT, FieldRow } from './FieldRow';
 import { RecipientChip } from './RecipientChip';
 import { SuggestionList } from './SuggestionList';
 import type { ComposeForm } from './useComposeForm';
+import { useRankedContacts } from './useRankedContacts';
 import { commitTypedText, RECIPIENT_LABELS, useRecipientEditor } from './useRecipientEditor';
 
 const COLLAPSED_CHIP_COUNT = 5;

@@ -5,11 +5,11 @@ import { Sheet } from '@/components/overlay/Sheet';
 import { Screen } from '@/components/Screen';
 import type { ThreadMessage } from '@/db/threads';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useNeighborPrefetch } from '@/hooks/useMessageBody';
 import { formatQuantity } from '@/lib/formatQuantity';
 import type { ThreadListItem } from '@/lib/mailTypes';
 import { useServices } from '@/services/ServicesProvider';
 
+import { useNeighborPrefetch } from './body/useMessageBody';
 import { ConversationActionBar } from './ConversationActionBar';
 import { ConversationTopBar } from './ConversationTopBar';
 import { MessagePage } from './MessagePage';

@@ -7,13 +7,13 @@ import { getFloatingStyle } from '@/components/controlAppearance';
 import { IconButton } from '@/components/IconButton';
 import { useBottomBarInset } from '@/components/Screen';
 import type { ThreadMessage } from '@/db/threads';
-import { useOwnAddresses } from '@/hooks/useOwnAddresses';
 import { actionTints, applyOpacity, radius, spacing, useTheme } from '@/theme';
 
 import { ACTION_BAR_HEIGHT } from './layout';
 import { hasOtherRecipients } from './messageAddresses';
 import { ReplyButton } from './ReplyButton';
 import type { ConversationActions } from './useConversationActions';
+import { useOwnAddresses } from './useOwnAddresses';
 
 interface ConversationActionBarProps {
   message: ThreadMessage;

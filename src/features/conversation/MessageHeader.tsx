@@ -11,16 +11,16 @@ import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import type { ThreadMessage } from '@/db/threads';
 import { useNow } from '@/hooks/useNow';
-import { useOwnAddresses } from '@/hooks/useOwnAddresses';
 import { useSettings } from '@/hooks/useSettings';
+import { getSenderFacts } from '@/lib/avatars/resolveAvatar';
 import { formatListDate } from '@/lib/formatDate';
 import { getSenderName, summarizeRecipients } from '@/lib/reading/recipientSummary';
-import { getSenderFacts } from '@/lib/resolveAvatar';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 
 import { PAGE_MARGIN } from './layout';
 import { getSender } from './messageAddresses';
 import { MessageDetails } from './MessageDetails';
+import { useOwnAddresses } from './useOwnAddresses';
 
 export function MessageHeader({ message }: { message: ThreadMessage }): ReactElement {
   const { colors } = useTheme();

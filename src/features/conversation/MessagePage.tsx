@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 
 import type { ThreadMessage } from '@/db/threads';
-import { useOwnAddresses } from '@/hooks/useOwnAddresses';
 import type { ThreadListItem } from '@/lib/mailTypes';
 import { getShortName } from '@/lib/reading/recipientSummary';
 import { spacing } from '@/theme';
@@ -16,6 +15,7 @@ import { MessageHeader } from './MessageHeader';
 import { MessagePager } from './MessagePager';
 import type { Step } from './messageSwipe';
 import { ThreadTitle } from './ThreadTitle';
+import { useOwnAddresses } from './useOwnAddresses';
 
 /** An inline image of this size is a photo and not a logo, so it also gets a chip to share it. */
 const MIN_PHOTO_BYTES = 100 * 1024;

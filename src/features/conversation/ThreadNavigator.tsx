@@ -7,13 +7,13 @@ import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import type { ThreadMessage } from '@/db/threads';
 import { useNow } from '@/hooks/useNow';
-import { useOwnAddresses } from '@/hooks/useOwnAddresses';
+import { getSenderFacts } from '@/lib/avatars/resolveAvatar';
 import { formatListDate } from '@/lib/formatDate';
 import { getSenderName } from '@/lib/reading/recipientSummary';
-import { getSenderFacts } from '@/lib/resolveAvatar';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { getSender } from './messageAddresses';
+import { useOwnAddresses } from './useOwnAddresses';
 
 const AVATAR_SIZE = 40;
 

@@ -21,10 +21,10 @@ import { useThreadCommands } from '@/components/thread/useThreadCommands';
 import type { ThreadMessage } from '@/db/threads';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useMailboxes } from '@/hooks/useMailboxes';
-import { useRemoteImageSender } from '@/hooks/useRemoteImageSender';
 import type { ThreadListItem } from '@/lib/mailTypes';
 import { runInBackground } from '@/sync/context';
 
+import { useRemoteImageSender } from './body/useRemoteImageSender';
 import { FULL_ACTION_BAR_MIN_WIDTH } from './layout';
 
 interface ConversationAction {

@@ -7,7 +7,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import { useSettings } from '@/hooks/useSettings';
-import { getNameWords } from '@/lib/initials';
+import { getNameWords } from '@/lib/avatars/initials';
 import type { Address } from '@/lib/mailTypes';
 import { maxFontScale, spacing } from '@/theme';
 

@@ -11,10 +11,11 @@ import { Text } from '@/components/Text';
 import { formatSubject } from '@/components/thread/threadText';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useNow } from '@/hooks/useNow';
-import { useRecentThreads } from '@/hooks/useSender';
 import { formatListDate } from '@/lib/formatDate';
 import type { ThreadListItem } from '@/lib/mailTypes';
 import { getAccountColor, spacing } from '@/theme';
+
+import { useRecentThreads } from './useSender';
 
 interface RecentThreadsProps {
   email: string;

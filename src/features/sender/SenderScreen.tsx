@@ -2,9 +2,9 @@ import { useRouter, type Href } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { SheetPanel } from '@/components/overlay/SheetPanel';
-import { useSenderFacts } from '@/hooks/useSender';
 
 import { SenderCard } from './SenderCard';
+import { useSenderFacts } from './useSender';
 
 interface SenderScreenProps {
   email: string;

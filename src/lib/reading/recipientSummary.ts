@@ -1,4 +1,4 @@
-import { getNameWords } from '../initials';
+import { getNameWords } from '../avatars/initials';
 import type { Address } from '../mailTypes';
 
 const MAX_NAME_COUNT = 3;

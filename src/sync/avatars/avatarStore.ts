@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { AvatarSources } from '@/lib/resolveAvatar';
+import type { AvatarSources } from '@/lib/avatars/resolveAvatar';
 import type { ContactsPermission } from '@/services/types';
 
 import type { MailContext } from '../context';

@@ -1,5 +1,5 @@
-import { listChosenPhotos, replaceChosenPhoto } from '@/db/chosenPhotos';
-import { getPhotoKey } from '@/lib/resolveAvatar';
+import { listChosenPhotos, replaceChosenPhoto } from '@/db/avatars/chosenPhotos';
+import { getPhotoKey } from '@/lib/avatars/resolveAvatar';
 
 import type { MailContext } from '../context';
 import { getAvatarStore } from './avatarStore';

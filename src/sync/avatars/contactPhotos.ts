@@ -1,5 +1,5 @@
 import { getSettings } from '@/db/settings';
-import { getPhotoKey } from '@/lib/resolveAvatar';
+import { getPhotoKey } from '@/lib/avatars/resolveAvatar';
 import type { ContactsService } from '@/services/types';
 
 import type { MailContext } from '../context';

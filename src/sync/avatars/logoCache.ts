@@ -1,5 +1,5 @@
 import type { LogoResult } from '@/api/logos';
-import { deleteAccountLogos, listLogoPaths, replaceBrandLogo } from '@/db/brandLogos';
+import { deleteAccountLogos, listLogoPaths, replaceBrandLogo } from '@/db/avatars/brandLogos';
 import { getSettings } from '@/db/settings';
 
 import type { MailContext } from '../context';

@@ -1,6 +1,6 @@
 import { GatewayError } from '@/api/errors';
 import { MAX_DOMAINS_PER_REQUEST, requestLogos, watchLogos } from '@/api/logos';
-import { listUnexpiredLogoDomains } from '@/db/brandLogos';
+import { listUnexpiredLogoDomains } from '@/db/avatars/brandLogos';
 import { splitIntoChunks } from '@/lib/collections';
 import type { Unsubscribe } from '@/services/types';
 

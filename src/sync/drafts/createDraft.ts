@@ -1,10 +1,9 @@
 import { GatewayError } from '@/api/errors';
 import { getAccount, listAccounts } from '@/db/accounts';
-import { listAllIdentities } from '@/db/aliases';
-import { listMessageAttachments } from '@/db/attachments';
+import { listAllIdentities } from '@/db/compose/aliases';
+import { listMessageAttachments } from '@/db/reading/attachments';
 import type { Draft } from '@/db/schema/drafts';
 import type { Message } from '@/db/schema/messages';
-import { getAttachmentName } from '@/lib/attachmentNames';
 import { selectIdentity, selectReplyIdentity } from '@/lib/compose/identities';
 import type { MailtoFields } from '@/lib/compose/mailto';
 import { buildForwardQuote, buildReplyQuote } from '@/lib/compose/messageBody';
@@ -17,6 +16,7 @@ import {
 } from '@/lib/compose/reply';
 import type { DraftAttachment, Identity, Quote } from '@/lib/compose/types';
 import type { Address } from '@/lib/mailTypes';
+import { getAttachmentName } from '@/lib/reading/attachmentNames';
 
 import type { MailContext } from '../context';
 import { loadMessageBody } from '../reading/loadMessageBody';

@@ -1,4 +1,4 @@
-import { deleteDraftRow, findDraft, insertDraft, setDraftFields } from '@/db/drafts';
+import { deleteDraftRow, findDraft, insertDraft, setDraftFields } from '@/db/compose/drafts';
 import { findMailboxByRole } from '@/db/mailboxes';
 import { findMessage } from '@/db/messages';
 import type { Draft } from '@/db/schema/drafts';

@@ -1,6 +1,6 @@
-import { findDraft, findDraftByServerMessage } from '@/db/drafts';
-import { findMessageBody } from '@/db/messageBodies';
+import { findDraft, findDraftByServerMessage } from '@/db/compose/drafts';
 import { findMessage } from '@/db/messages';
+import { findMessageBody } from '@/db/reading/messageBodies';
 import type { Draft } from '@/db/schema/drafts';
 import type { MailtoFields } from '@/lib/compose/mailto';
 import type { ReplyRecipients } from '@/lib/compose/reply';

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { listMessageAttachments } from '@/db/attachments';
 import { listMailboxes } from '@/db/mailboxes';
+import { listMessageAttachments } from '@/db/reading/attachments';
 import { ComposeHarness, MAYA } from '@/testing/ComposeHarness';
 import type { ServerKind } from '@/testing/FakeMailServer';
 

@@ -1,5 +1,5 @@
 import { getAccount } from '@/db/accounts';
-import { insertDraft, setDraftFields } from '@/db/drafts';
+import { insertDraft, setDraftFields } from '@/db/compose/drafts';
 import { findMailboxByRole } from '@/db/mailboxes';
 import { listMessageStates } from '@/db/messages';
 import type { Account } from '@/db/schema/accounts';

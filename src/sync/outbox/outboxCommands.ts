@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/types';
-import { findDraft, setDraftFields } from '@/db/drafts';
+import { findDraft, setDraftFields } from '@/db/compose/drafts';
 import type { Draft, Submission } from '@/db/schema/drafts';
 
 import type { MailContext } from '../context';

@@ -1,4 +1,4 @@
-import { listDrafts } from '@/db/drafts';
+import { listDrafts } from '@/db/compose/drafts';
 import type { DraftSummary } from '@/db/schema/drafts';
 import type { Unsubscribe } from '@/services/types';
 

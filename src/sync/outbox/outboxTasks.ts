@@ -1,5 +1,5 @@
 import { GatewayError } from '@/api/errors';
-import { findDraft } from '@/db/drafts';
+import { findDraft } from '@/db/compose/drafts';
 import type { Draft, DraftSummary } from '@/db/schema/drafts';
 
 import type { MailContext } from '../context';

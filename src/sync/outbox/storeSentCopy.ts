@@ -1,6 +1,6 @@
 import { getAccount } from '@/db/accounts';
-import { listMessageAttachments } from '@/db/attachments';
-import { insertMessageBody } from '@/db/messageBodies';
+import { listMessageAttachments } from '@/db/reading/attachments';
+import { insertMessageBody } from '@/db/reading/messageBodies';
 import type { Draft } from '@/db/schema/drafts';
 import type { Mailbox } from '@/db/schema/mailboxes';
 import { getTotalBytes } from '@/lib/compose/attachments';

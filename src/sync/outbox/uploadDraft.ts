@@ -1,5 +1,5 @@
 import { GatewayError } from '@/api/errors';
-import { findDraft, findMessageIdByHeader } from '@/db/drafts';
+import { findDraft, findMessageIdByHeader } from '@/db/compose/drafts';
 import { findMailboxByRole } from '@/db/mailboxes';
 import type { Draft } from '@/db/schema/drafts';
 

@@ -3,11 +3,11 @@ import {
   insertAttachmentFile,
   listEvictableFiles,
   listOrphanedFiles,
-} from '@/db/attachments';
+} from '@/db/reading/attachments';
 import type { Account } from '@/db/schema/accounts';
 import type { Attachment } from '@/db/schema/messages';
 import type { AttachmentFile } from '@/db/schema/reading';
-import { getSafeFilename } from '@/lib/attachmentNames';
+import { getSafeFilename } from '@/lib/reading/attachmentNames';
 
 import type { MailContext } from '../context';
 import { getAccountDirectories } from '../storageKeys';

@@ -1,6 +1,6 @@
 import { GatewayError } from '@/api/errors';
 import { requestAttachment, type DownloadOptions } from '@/api/messages';
-import { findAttachment, setAttachmentFileLastUsed } from '@/db/attachments';
+import { findAttachment, setAttachmentFileLastUsed } from '@/db/reading/attachments';
 
 import type { MailContext } from '../context';
 import { withAuthorization } from '../credentials';

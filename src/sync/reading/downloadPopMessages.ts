@@ -1,6 +1,6 @@
 import { GatewayError, type GatewayErrorCode } from '@/api/errors';
-import { listMessageAttachments } from '@/db/attachments';
-import { listIncompletePopMessageIds } from '@/db/messageBodies';
+import { listMessageAttachments } from '@/db/reading/attachments';
+import { listIncompletePopMessageIds } from '@/db/reading/messageBodies';
 
 import type { MailContext } from '../context';
 import { downloadAttachment } from './downloadAttachment';

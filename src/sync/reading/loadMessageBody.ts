@@ -1,8 +1,8 @@
 import { requestMessageBody, type MessageBodyResponse } from '@/api/messages';
-import { listMessageAttachments, replaceMessageAttachments } from '@/db/attachments';
 import type { Queryable } from '@/db/database';
-import { findMessageBody, insertMessageBody, setMessagePreview } from '@/db/messageBodies';
 import { findMessage } from '@/db/messages';
+import { listMessageAttachments, replaceMessageAttachments } from '@/db/reading/attachments';
+import { findMessageBody, insertMessageBody, setMessagePreview } from '@/db/reading/messageBodies';
 import { refreshThreads } from '@/db/refreshThreads';
 import type { Account } from '@/db/schema/accounts';
 import type { StoredMessageBody } from '@/db/schema/messages';

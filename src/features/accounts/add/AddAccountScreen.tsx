@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useProviders } from '@/hooks/useProviders';
-
+import { useProviders } from '../useProviders';
 import { findAccountKind } from './accountKind';
 import { AddAccountForm } from './AddAccountForm';
 import { ProviderPickerScreen } from './ProviderPickerScreen';

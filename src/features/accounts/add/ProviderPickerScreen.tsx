@@ -12,9 +12,9 @@ import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useProviders } from '@/hooks/useProviders';
 import { radius, spacing, useTheme, type Hue } from '@/theme';
 
+import { useProviders } from '../useProviders';
 import { OTHER_IMAP_ID, OTHER_POP_ID } from './accountKind';
 
 const TILE_HUES: Hue[] = ['red', 'green', 'blue', 'orange', 'teal', 'purple', 'yellow', 'pink'];

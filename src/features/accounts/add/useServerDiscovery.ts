@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import type { Discovery } from '@/api/providers';
-import { useDiscovery } from '@/hooks/useProviders';
 import { useServices } from '@/services/ServicesProvider';
+
+import { useDiscovery } from '../useProviders';
 
 const DISCOVERY_DELAY_MS = 400;
 

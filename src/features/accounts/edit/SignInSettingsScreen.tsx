@@ -7,7 +7,6 @@ import { useToast } from '@/components/overlay/ToastProvider';
 import { Text } from '@/components/Text';
 import type { Account } from '@/db/schema/accounts';
 import { useMailContext } from '@/hooks/useMailContext';
-import { useProviders } from '@/hooks/useProviders';
 import { updateAccount } from '@/sync/accounts';
 import { getUsableCredential, type Credential } from '@/sync/credentials';
 import { signInWithOAuth } from '@/sync/oauth';
@@ -20,6 +19,7 @@ import { ServerSettingsFields } from '../form/ServerSettingsFields';
 import { useAccountForm } from '../form/useAccountForm';
 import { useDiscardConfirmation } from '../form/useDiscardConfirmation';
 import { useLoginTest } from '../form/useLoginTest';
+import { useProviders } from '../useProviders';
 
 function toAccountValues(account: Account): AccountValues {
   return {

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useDialogs } from '@/components/overlay/DialogProvider';
 import { useToast } from '@/components/overlay/ToastProvider';
-import { listDrafts } from '@/db/drafts';
+import { listDrafts } from '@/db/compose/drafts';
 import type { Account } from '@/db/schema/accounts';
 import { useMailContext } from '@/hooks/useMailContext';
 import { formatQuantity } from '@/lib/formatQuantity';

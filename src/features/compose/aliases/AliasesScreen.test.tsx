@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listAllIdentities } from '@/db/aliases';
+import { listAllIdentities } from '@/db/compose/aliases';
 import { saveAlias } from '@/sync/aliases';
 import type { ComposeHarness } from '@/testing/ComposeHarness';
 import { renderWithProviders } from '@/testing/render';

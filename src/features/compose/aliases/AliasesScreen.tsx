@@ -7,9 +7,9 @@ import { ListRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
 import { Screen, ScreenHeader, ScreenScrollView } from '@/components/Screen';
 import { SkeletonRows } from '@/components/Skeleton';
-import { useIdentities } from '@/hooks/useIdentities';
 import type { Identity } from '@/lib/compose/types';
 
+import { useIdentities } from '../useIdentities';
 import { useAliasEditor } from './useAliasEditor';
 
 const AVATAR_SIZE = 36;

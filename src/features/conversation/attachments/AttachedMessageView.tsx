@@ -4,8 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomBarInset } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { Attachment } from '@/db/schema/messages';
-import { useAttachedMessage } from '@/hooks/useAttachment';
-import { getAttachmentName } from '@/lib/attachmentNames';
+import { getAttachmentName } from '@/lib/reading/attachmentNames';
 import type { LoadedAttachedMessage } from '@/sync/reading/loadAttachedMessage';
 import { spacing } from '@/theme';
 
@@ -17,6 +16,7 @@ import { useFontFaces } from '../body/useFontFaces';
 import { formatFullDate } from '../formatFullDate';
 import { PAGE_MARGIN } from '../layout';
 import { FileFailure } from './FileFailure';
+import { useAttachedMessage } from './useAttachment';
 
 const PLACEHOLDER = <BodyPlaceholder snippet="" isLoading />;
 

@@ -6,15 +6,15 @@ import { useToast } from '@/components/overlay/ToastProvider';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import type { Attachment } from '@/db/schema/messages';
-import { useAttachmentDownload } from '@/hooks/useAttachment';
-import { getAttachmentName } from '@/lib/attachmentNames';
 import { formatFileSize } from '@/lib/formatFileSize';
+import { getAttachmentName } from '@/lib/reading/attachmentNames';
 import { useServices } from '@/services/ServicesProvider';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { describeLoadFailure } from '../loadFailure';
 import { getAttachmentType, isMessage, isPdf, isViewableImage } from './attachmentTypes';
 import { ProgressRing } from './ProgressRing';
+import { useAttachmentDownload } from './useAttachment';
 import { useShareFile } from './useShareFile';
 
 /** A press downloads the file, then previews or shares it. A press during the download cancels. */

@@ -7,16 +7,16 @@ import { IconButton } from '@/components/IconButton';
 import { Screen, ScreenHeader } from '@/components/Screen';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { useAttachmentFile, type AttachmentFile } from '@/hooks/useAttachment';
 import { useGoBack } from '@/hooks/useGoBack';
-import { getAttachmentName } from '@/lib/attachmentNames';
 import { formatFileSize } from '@/lib/formatFileSize';
+import { getAttachmentName } from '@/lib/reading/attachmentNames';
 import { useServices } from '@/services/ServicesProvider';
 import { radius, spacing } from '@/theme';
 
 import { AttachedMessageView } from './AttachedMessageView';
 import { isMessage, isPdf, isViewableImage } from './attachmentTypes';
 import { FileFailure } from './FileFailure';
+import { useAttachmentFile, type AttachmentFile } from './useAttachment';
 import { useShareFile } from './useShareFile';
 import { ZoomableImage } from './ZoomableImage';
 

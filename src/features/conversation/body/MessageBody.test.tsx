@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import type { MessageSummary } from '@/api/types';
-import { setRemoteImageSender } from '@/db/remoteImageSenders';
+import { setRemoteImageSender } from '@/db/reading/remoteImageSenders';
 import type { Fault } from '@/testing/FakeGateway';
 
 import {

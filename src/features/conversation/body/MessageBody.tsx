@@ -3,7 +3,6 @@ import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { ThreadMessage } from '@/db/threads';
-import { useMessageBody, useOptionalMessageBody } from '@/hooks/useMessageBody';
 
 import { PAGE_MARGIN } from '../layout';
 import { BodyDocument } from './BodyDocument';
@@ -12,6 +11,7 @@ import { BodyPlaceholder } from './BodyPlaceholder';
 import { prepareContent } from './messageDocument';
 import { RemoteImagesBanner } from './RemoteImagesBanner';
 import { useFontFaces } from './useFontFaces';
+import { useMessageBody, useOptionalMessageBody } from './useMessageBody';
 import { useRemoteImages } from './useRemoteImages';
 
 interface MessageBodyProps {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import type { ThreadMessage } from '@/db/threads';
-import { useRemoteImageSender } from '@/hooks/useRemoteImageSender';
 import { runInBackground } from '@/sync/context';
+
+import { useRemoteImageSender } from './useRemoteImageSender';
 
 export interface RemoteImages {
   isPending: boolean;

@@ -1,10 +1,9 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { findSenderFacts, listThreadsWithPerson } from '@/db/senders';
+import { useMailContext } from '@/hooks/useMailContext';
+import type { SenderFacts } from '@/lib/avatars/resolveAvatar';
 import type { ThreadListItem } from '@/lib/mailTypes';
-import type { SenderFacts } from '@/lib/resolveAvatar';
-
-import { useMailContext } from './useMailContext';
 
 const RECENT_THREAD_COUNT = 4;
 

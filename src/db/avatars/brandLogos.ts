@@ -1,8 +1,8 @@
 import { and, eq, gt, isNotNull, ne, notInArray, sql } from 'drizzle-orm';
 
-import { inList, type Queryable } from './database';
-import { brandLogos, type BrandLogo } from './schema/avatars';
-import { messages } from './schema/messages';
+import { inList, type Queryable } from '../database';
+import { brandLogos, type BrandLogo } from '../schema/avatars';
+import { messages } from '../schema/messages';
 
 /** Includes expired logos, which stay visible until the gateway answers again. */
 export async function listLogoPaths(db: Queryable): Promise<{ domain: string; path: string }[]> {

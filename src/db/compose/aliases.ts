@@ -3,9 +3,9 @@ import { asc, eq, sql } from 'drizzle-orm';
 import { listIdentities } from '@/lib/compose/identities';
 import type { Identity } from '@/lib/compose/types';
 
-import { listAccounts } from './accounts';
-import type { Queryable } from './database';
-import { aliases, type Alias } from './schema/accounts';
+import { listAccounts } from '../accounts';
+import type { Queryable } from '../database';
+import { aliases, type Alias } from '../schema/accounts';
 
 export async function listAllIdentities(db: Queryable): Promise<Identity[]> {
   const allAliases = await db.select().from(aliases).orderBy(asc(aliases.email));

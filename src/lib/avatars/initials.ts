@@ -1,7 +1,7 @@
 import { getDomainWithoutSuffix } from 'tldts';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { foldText } from './textMatches';
+import { foldText } from '../textMatches';
 
 interface NamedAddress {
   name?: string | null;

@@ -1,13 +1,13 @@
 import { and, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
 
-import type { Queryable } from './database';
+import type { Queryable } from '../database';
 import {
   attachments,
   messageBodies,
   messages,
   popUidls,
   type StoredMessageBody,
-} from './schema/messages';
+} from '../schema/messages';
 
 export async function findMessageBody(
   db: Queryable,

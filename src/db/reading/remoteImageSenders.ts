@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import type { Queryable } from './database';
-import { remoteImageSenders } from './schema/reading';
+import type { Queryable } from '../database';
+import { remoteImageSenders } from '../schema/reading';
 
 type RemoteImageSender = typeof remoteImageSenders.$inferSelect;
 

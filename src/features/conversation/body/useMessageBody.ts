@@ -2,10 +2,9 @@ import { queryOptions, useQuery, useQueryClient, type UseQueryResult } from '@ta
 import { useEffect } from 'react';
 
 import type { StoredMessageBody } from '@/db/schema/messages';
+import { useMailContext } from '@/hooks/useMailContext';
 import type { MailContext } from '@/sync/context';
 import { loadMessageBody } from '@/sync/reading/loadMessageBody';
-
-import { useMailContext } from './useMailContext';
 
 function getBodyQuery(context: MailContext, messageId: string) {
   return queryOptions({

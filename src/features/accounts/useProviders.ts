@@ -6,8 +6,7 @@ import {
   type Discovery,
   type ProviderInfo,
 } from '@/api/providers';
-
-import { useMailContext } from './useMailContext';
+import { useMailContext } from '@/hooks/useMailContext';
 
 export function useProviders(): UseQueryResult<ProviderInfo[]> {
   const { gateway } = useMailContext();

@@ -1,8 +1,8 @@
 import { desc, eq, isNull } from 'drizzle-orm';
 
-import { inList, type Queryable } from './database';
-import { attachments, type Attachment } from './schema/messages';
-import { attachmentFiles, type AttachmentFile } from './schema/reading';
+import { inList, type Queryable } from '../database';
+import { attachments, type Attachment } from '../schema/messages';
+import { attachmentFiles, type AttachmentFile } from '../schema/reading';
 
 export async function findAttachment(
   db: Queryable,

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { listOwnAddresses } from '@/db/accounts';
-
-import { useMailContext } from './useMailContext';
+import { useMailContext } from '@/hooks/useMailContext';
 
 const NO_ADDRESSES: ReadonlySet<string> = new Set();
 

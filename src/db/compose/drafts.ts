@@ -1,8 +1,8 @@
 import { and, asc, eq, getTableColumns, inArray } from 'drizzle-orm';
 
-import type { Queryable } from './database';
-import { drafts, type Draft, type DraftSummary } from './schema/drafts';
-import { messageLocations, messages } from './schema/messages';
+import type { Queryable } from '../database';
+import { drafts, type Draft, type DraftSummary } from '../schema/drafts';
+import { messageLocations, messages } from '../schema/messages';
 
 const { quote: _quote, ...summaryColumns } = getTableColumns(drafts);
 

@@ -1,9 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { listAllIdentities } from '@/db/aliases';
+import { listAllIdentities } from '@/db/compose/aliases';
+import { useMailContext } from '@/hooks/useMailContext';
 import type { Identity } from '@/lib/compose/types';
-
-import { useMailContext } from './useMailContext';
 
 /** The address and aliases of every account, in the user's order of accounts. */
 export function useIdentities(): UseQueryResult<Identity[]> {

@@ -1,15 +1,14 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { findAttachment } from '@/db/attachments';
+import { findAttachment } from '@/db/reading/attachments';
 import type { Attachment } from '@/db/schema/messages';
+import { useMailContext } from '@/hooks/useMailContext';
 import { downloadAttachment } from '@/sync/reading/downloadAttachment';
 import {
   loadAttachedMessage,
   type LoadedAttachedMessage,
 } from '@/sync/reading/loadAttachedMessage';
-
-import { useMailContext } from './useMailContext';
 
 /** The size is an estimate, so the last percent waits for the download to end. */
 const MAX_PERCENT = 99;

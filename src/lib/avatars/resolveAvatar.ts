@@ -1,4 +1,4 @@
-import type { DmarcResult } from './mailTypes';
+import type { DmarcResult } from '../mailTypes';
 
 /** The properties of one message that decide its sender's picture. A recipient has none. */
 export interface SenderFacts {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import type { Queryable } from './database';
-import { chosenPhotos, type ChosenPhoto } from './schema/avatars';
+import type { Queryable } from '../database';
+import { chosenPhotos, type ChosenPhoto } from '../schema/avatars';
 
 export async function listChosenPhotos(db: Queryable): Promise<ChosenPhoto[]> {
   return db.select().from(chosenPhotos);

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { isRemoteImageSender, setRemoteImageSender } from '@/db/remoteImageSenders';
+import { isRemoteImageSender, setRemoteImageSender } from '@/db/reading/remoteImageSenders';
 import type { Message } from '@/db/schema/messages';
-
-import { useMailContext } from './useMailContext';
+import { useMailContext } from '@/hooks/useMailContext';
 
 const TOPIC = 'remoteImageSenders';
 

@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { listContactTotals } from '@/db/contactTotals';
+import { useMailContext } from '@/hooks/useMailContext';
 import { rankContacts, type RankedContact } from '@/lib/compose/contactRanking';
-
-import { useMailContext } from './useMailContext';
 
 /** Read once per mount, so that a sync does not reorder suggestions under the user's finger. */
 export function useRankedContacts(): RankedContact[] {
