@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Chip } from '@/components/Chip';
@@ -15,7 +15,8 @@ interface AccountChipsProps {
   onSelect(accountId: string | null): void;
 }
 
-export function AccountChips({
+/** Memoized, because the screen renders for each page that a scroll loads. */
+export const AccountChips = memo(function AccountChips({
   accounts,
   selectedAccountId,
   isDisabled,
@@ -78,7 +79,7 @@ export function AccountChips({
       })}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
