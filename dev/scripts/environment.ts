@@ -3,7 +3,7 @@ import { join, resolve } from 'node:path';
 import { parseEnv } from 'node:util';
 
 export const ROOT_DIRECTORY = resolve(__dirname, '../..');
-export const SERVER_DIRECTORY = join(ROOT_DIRECTORY, 'server');
+const SERVER_DIRECTORY = join(ROOT_DIRECTORY, 'server');
 export const PYTHON_PATH = join(SERVER_DIRECTORY, '.venv/bin/python');
 
 /** Returns the shell's variables over those of .env, over those of .env.example. */

@@ -1,19 +1,13 @@
 import { once } from 'node:events';
 import { createServer, type AddressInfo, type Server } from 'node:net';
 
+import { findFreePort } from '../../dev/scripts/ports';
 import { expect, test } from '../support/test';
 import { submitCustomAccount } from './addAccountForm';
 
 async function listenOnLoopback(server: Server): Promise<number> {
   await once(server.listen(0, '127.0.0.1').unref(), 'listening');
   return (server.address() as AddressInfo).port;
-}
-
-async function findClosedPort(): Promise<number> {
-  const server = createServer();
-  const port = await listenOnLoopback(server);
-  await once(server.close(), 'close');
-  return port;
 }
 
 test.describe('a failed login', { tag: '@accounts' }, () => {
@@ -26,7 +20,7 @@ test.describe('a failed login', { tag: '@accounts' }, () => {
   });
 
   test('names a closed port', async ({ page, user }) => {
-    const incomingPort = await findClosedPort();
+    const incomingPort = await findFreePort();
 
     await submitCustomAccount(page, user, { incomingPort });
 
@@ -49,7 +43,7 @@ test.describe('a failed login', { tag: '@accounts' }, () => {
   });
 
   test('names the outgoing step when only that fails', async ({ page, user }) => {
-    await submitCustomAccount(page, user, { outgoingPort: await findClosedPort() });
+    await submitCustomAccount(page, user, { outgoingPort: await findFreePort() });
 
     await expect(page.getByText('Outgoing login failed')).toBeVisible();
   });

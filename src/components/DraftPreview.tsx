@@ -8,6 +8,7 @@ import { useNow } from '@/hooks/useNow';
 import { buildSnippet } from '@/lib/compose/messageBody';
 import { listRecipients } from '@/lib/compose/recipients';
 import { formatListDate } from '@/lib/formatDate';
+import { formatSubject } from '@/lib/text';
 import { getAccountColor, spacing, useTheme } from '@/theme';
 
 import { AccountDot } from './AccountDot';
@@ -20,7 +21,7 @@ export function getDraftTitles(draft: DraftSummary): { recipients: string; subje
   const names = listRecipients(draft).map(({ name, email }) => name ?? email);
   return {
     recipients: names.length > 0 ? `To: ${names.join(', ')}` : 'No recipients',
-    subject: draft.subject.trim() || 'No subject',
+    subject: formatSubject(draft.subject),
   };
 }
 

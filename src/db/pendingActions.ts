@@ -22,10 +22,6 @@ export function listPendingActions(db: Queryable, accountId?: string): Promise<P
     .orderBy(asc(pendingActions.id));
 }
 
-export function countPendingActions(db: Queryable): Promise<number> {
-  return db.$count(pendingActions);
-}
-
 /** Returns each message's pending actions in queue order. */
 export async function listActionsByMessage(
   db: Queryable,

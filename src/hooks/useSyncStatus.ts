@@ -1,8 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { countPendingActions } from '@/db/pendingActions';
 import type { RevertNotice, SyncProgress } from '@/sync/context';
 
 import { useMailContext } from './useMailContext';
@@ -21,10 +19,4 @@ export function useRevertNotices(listener: (notice: RevertNotice) => void): void
   const { revertNotices } = useMailContext();
   const onNotice = useEffectEvent(listener);
   useEffect(() => revertNotices.subscribe((notice) => onNotice(notice)), [revertNotices]);
-}
-
-export function usePendingActionCount(): number {
-  const { db } = useMailContext();
-  const query = useQuery({ queryKey: ['pendingActions'], queryFn: () => countPendingActions(db) });
-  return query.data ?? 0;
 }

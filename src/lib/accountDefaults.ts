@@ -1,4 +1,4 @@
-export const ACCOUNT_COLOR_COUNT = 8;
+const ACCOUNT_COLOR_COUNT = 8;
 
 function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);

@@ -9,6 +9,14 @@ const fullDateFormat = new Intl.DateTimeFormat(undefined, {
   month: 'short',
   day: 'numeric',
 });
+const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
+  weekday: 'short',
+  year: 'numeric',
+  month: 'long',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+});
 
 /** A date of the previous year omits its year up to this age. */
 const YEARLESS_DAYS = 90;
@@ -36,4 +44,9 @@ export function formatElapsedTime(dateMs: number, nowMs: number): string {
   if (ageInMinutes < 1) return 'just now';
   if (ageInMinutes < 60) return `${ageInMinutes} min ago`;
   return formatSyncTime(dateMs, nowMs);
+}
+
+/** Returns "Mon, December 29, 2025 at 9:32 AM". */
+export function formatDateTime(dateMs: number): string {
+  return dateTimeFormat.format(dateMs);
 }

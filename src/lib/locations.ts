@@ -1,3 +1,4 @@
+import { removeDuplicates } from './collections';
 import type { MailboxLayout } from './mailboxRoles';
 import { applyChange, getServerState, type Location } from './messageState';
 import type { MessageChange } from './pendingActionTypes';
@@ -32,7 +33,7 @@ export function applyReportedCopy(
   const withCopy = addLocation(locations, copy);
   if (labelMailboxIds === null) return withCopy;
   const flags = { seen: copy.seen, flagged: copy.flagged };
-  const mailboxIds = [...new Set([copy.mailboxId, ...labelMailboxIds])];
+  const mailboxIds = removeDuplicates([copy.mailboxId, ...labelMailboxIds]);
   return setMailboxes(withCopy, mailboxIds, flags).map((location) => ({ ...location, ...flags }));
 }
 

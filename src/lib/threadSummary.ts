@@ -18,7 +18,7 @@ import type {
 import type { MessageState } from './messageState';
 import { stripSubjectPrefixes } from './threading';
 
-export const MAX_PARTICIPANTS = 4;
+const MAX_PARTICIPANTS = 4;
 
 /** The list key of the entry that every thread has, for lookups by id. */
 export const ALL_THREADS_KEY = 'all';

@@ -1,5 +1,6 @@
 import { appendToGroup, groupBy, removeDuplicates } from './collections';
 import type { Address } from './mailTypes';
+import { collapseWhitespace } from './text';
 
 export const SUBJECT_WINDOW_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -12,10 +13,6 @@ const PREFIX_PATTERN = new RegExp(
   `^(\\[[^\\]]*\\] ?)?(?:(?:${SUBJECT_PREFIXES}) ?(?:\\[\\d+\\]|\\(\\d+\\))? ?[:：] ?)+`,
   'i',
 );
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 export function stripSubjectPrefixes(subject: string): string {
   return collapseWhitespace(subject).replace(PREFIX_PATTERN, '$1').trim();

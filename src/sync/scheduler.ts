@@ -48,7 +48,7 @@ function createTimers({ services }: MailContext) {
  * Fetches at launch, on foreground, on reconnect, at the chosen interval and after a transient
  * failure, and sends each pending action when it is due. Nothing is fetched in the background.
  */
-export function startScheduler(context: MailContext): Unsubscribe {
+function startScheduler(context: MailContext): Unsubscribe {
   const { db, services } = context;
   const timers = createTimers(context);
   const waitingAccountIds = new Set<string>();

@@ -16,7 +16,7 @@ import { withAuthorization } from './credentials';
 import { applyMailboxChanges } from './mailboxChanges';
 import { applyMailboxList, applyUnreadCounts } from './mailboxList';
 
-export const SYNC_WINDOW_DAYS = 30;
+const SYNC_WINDOW_DAYS = 30;
 
 /** Small, so that the first rows appear after one quick request. */
 export const FIRST_PAGE_SIZE = 50;

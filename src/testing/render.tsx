@@ -22,7 +22,7 @@ interface RenderOptions {
 }
 
 /** The app's providers without the scheduler, so that a test decides when to sync. */
-export function createWrapper(
+function createWrapper(
   { context }: TestHarness,
   theme: ThemePreference = 'light',
 ): ComponentType<{ children: ReactNode }> {

@@ -2,7 +2,7 @@ import { ShieldAlert } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getEmailDomain } from '@/lib/avatars/resolveAvatar';
+import { getEmailDomain } from '@/lib/addresses';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { Text } from '../Text';

@@ -6,6 +6,7 @@ import { useAvatar } from '@/hooks/useAvatar';
 import { getSenderFacts } from '@/lib/avatars/resolveAvatar';
 import { formatListDate } from '@/lib/formatDate';
 import type { ThreadListItem } from '@/lib/mailTypes';
+import { formatSubject } from '@/lib/text';
 import { actionTints, maxFontScale, radius, spacing, useTheme } from '@/theme';
 
 import { AccountDot } from '../AccountDot';
@@ -22,7 +23,6 @@ import {
   describeThread,
   formatParticipants,
   formatSnippet,
-  formatSubject,
   getDisplayedParticipants,
 } from './threadText';
 
@@ -148,7 +148,7 @@ export function ThreadRow({
               color={isUnread ? 'textPrimary' : 'textSecondary'}
               style={styles.fill}
             >
-              {formatSubject(item)}
+              {formatSubject(item.subject)}
             </HighlightedText>
             {item.hasAttachment && <Paperclip size={14} color={colors.textTertiary} />}
             {item.isStarred && (
@@ -174,7 +174,7 @@ export function ThreadRow({
           accessible={false}
           role="checkbox"
           aria-checked={false}
-          aria-label={`Select ${formatSubject(item)}`}
+          aria-label={`Select ${formatSubject(item.subject)}`}
           delayLongPress={LONG_PRESS_DELAY_MS}
           onPress={onAvatarPress}
           onLongPress={pressableProps.onLongPress}

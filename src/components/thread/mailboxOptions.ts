@@ -1,4 +1,5 @@
 import type { Mailbox } from '@/db/schema/mailboxes';
+import { removeDuplicates } from '@/lib/collections';
 import { isUserMailbox } from '@/lib/mailboxRoles';
 import { listAncestors } from '@/lib/mailboxTree';
 import type { ThreadListItem } from '@/lib/mailTypes';
@@ -6,7 +7,7 @@ import type { ThreadListItem } from '@/lib/mailTypes';
 import type { MailboxOption } from './MailboxPicker';
 
 export function listAccountIds(items: ThreadListItem[]): string[] {
-  return [...new Set(items.flatMap((item) => item.accountIds))];
+  return removeDuplicates(items.flatMap((item) => item.accountIds));
 }
 
 /** Lists the labels and folders of `accountIds`. Across accounts, each name appears once. */
@@ -15,7 +16,7 @@ export function listMailboxOptions(mailboxes: Mailbox[], accountIds: string[]): 
     (mailbox) => accountIds.includes(mailbox.accountId) && isUserMailbox(mailbox),
   );
   if (accountIds.length > 1) {
-    const names = [...new Set(userMailboxes.map((mailbox) => mailbox.displayName))];
+    const names = removeDuplicates(userMailboxes.map((mailbox) => mailbox.displayName));
     return names.sort((first, second) => first.localeCompare(second)).map((name) => ({ name }));
   }
   return userMailboxes.map((mailbox) => ({

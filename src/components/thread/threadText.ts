@@ -1,6 +1,7 @@
 import { getNameWords } from '@/lib/avatars/initials';
 import { formatQuantity } from '@/lib/formatQuantity';
 import type { Participant, ThreadListItem } from '@/lib/mailTypes';
+import { formatSubject } from '@/lib/text';
 
 /** Returns the participants other than the user, or the user if nobody else takes part. */
 export function getDisplayedParticipants(item: ThreadListItem): Participant[] {
@@ -25,10 +26,6 @@ export function formatParticipants(item: ThreadListItem): string {
   return item.showsRecipients ? `To: ${names}` : names;
 }
 
-export function formatSubject(item: ThreadListItem): string {
-  return item.subject.trim() || 'No subject';
-}
-
 export function formatSnippet(item: ThreadListItem): string {
   const isOwnReply = !item.showsRecipients && item.participants[0]?.isSelf === true;
   return isOwnReply && item.snippet !== '' ? `You: ${item.snippet}` : item.snippet;
@@ -46,7 +43,7 @@ export function describeThread(item: ThreadListItem, details: RowDetails): strin
     item.unreadCount > 0 && 'Unread',
     formatParticipants(item),
     details.senderNote,
-    formatSubject(item),
+    formatSubject(item.subject),
     details.dateText,
     item.messageCount > 1 && formatQuantity(item.messageCount, 'message'),
     item.isStarred && 'Starred',

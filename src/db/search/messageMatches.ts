@@ -1,6 +1,6 @@
 import { and, desc, eq, lt, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { isValidEmail } from '@/lib/compose/recipients';
+import { isValidEmail } from '@/lib/addresses';
 import type { SearchQuery, SearchTerm } from '@/lib/search/query';
 import { buildMatchExpression } from '@/lib/search/tokens';
 

@@ -8,8 +8,8 @@ import { useDialogs } from '@/components/overlay/DialogProvider';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import { useAccounts } from '@/hooks/useAccounts';
+import { isSameEmail } from '@/lib/addresses';
 import { switchSignature } from '@/lib/compose/identities';
-import { isSameEmail } from '@/lib/compose/recipients';
 import { getAccountColor, spacing, useTheme } from '@/theme';
 
 import { FIELD_HEIGHT, FieldRow } from './FieldRow';

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/avatar/Avatar';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
+import { isValidEmail } from '@/lib/addresses';
 import { getNameWords } from '@/lib/avatars/initials';
-import { formatRecipient, isValidEmail } from '@/lib/compose/recipients';
+import { formatRecipient } from '@/lib/compose/recipients';
 import type { Address } from '@/lib/mailTypes';
 import { maxFontScale, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/theme';
 

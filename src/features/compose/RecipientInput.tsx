@@ -5,8 +5,9 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import { Input } from '@/components/TextField';
+import { isValidEmail } from '@/lib/addresses';
 import { suggestContacts } from '@/lib/compose/contactRanking';
-import { isValidEmail, listRecipients } from '@/lib/compose/recipients';
+import { listRecipients } from '@/lib/compose/recipients';
 import type { RecipientField } from '@/lib/compose/types';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 

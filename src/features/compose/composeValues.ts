@@ -1,12 +1,8 @@
 import { array, object, ValidationError } from 'yup';
 
+import { isValidEmail } from '@/lib/addresses';
 import { getSizeLevel } from '@/lib/compose/attachments';
-import {
-  isValidEmail,
-  listRecipients,
-  mapRecipients,
-  parseRecipients,
-} from '@/lib/compose/recipients';
+import { listRecipients, mapRecipients, parseRecipients } from '@/lib/compose/recipients';
 import { addRecipients } from '@/lib/compose/reply';
 import type { DraftContent, RecipientField, Recipients } from '@/lib/compose/types';
 

@@ -2,11 +2,11 @@ import { useRouter } from 'expo-router';
 import { ArrowRight, CircleUserRound, Pencil, X } from 'lucide-react-native';
 
 import { useDialogs } from '@/components/overlay/DialogProvider';
+import { isValidEmail } from '@/lib/addresses';
 import {
   deduplicateRecipients,
   formatRecipient,
   isRecipientInputComplete,
-  isValidEmail,
   parseRecipients,
 } from '@/lib/compose/recipients';
 import { RECIPIENT_FIELDS, type RecipientField } from '@/lib/compose/types';

@@ -3,11 +3,11 @@ import { Dimensions } from 'react-native';
 
 import type { MessageSummary } from '@/api/types';
 import { setThreadsSpam } from '@/sync/actions/threadActions';
+import { actAndFlush } from '@/testing/mailList';
 
 import {
   createHarness,
   findRouteParameters,
-  flushUpdates,
   pressControl,
   renderConversation,
 } from './testing/renderConversation';
@@ -76,7 +76,7 @@ it('stays on its message when a reply arrives', async () => {
 
   server.addMessage('INBOX', { inReplyTo: '0@example.test' });
   await act(harness.sync);
-  await flushUpdates();
+  await actAndFlush();
 
   expect(await findPosition('1 of 2')).toBeOnTheScreen();
 });

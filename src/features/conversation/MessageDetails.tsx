@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import type { Message } from '@/db/schema/messages';
+import { formatDateTime } from '@/lib/formatDate';
 import type { Address } from '@/lib/mailTypes';
 import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/theme';
 
-import { formatFullDate } from './formatFullDate';
 import { getSender } from './messageAddresses';
 
 function DetailRow({ label, children }: { label: string; children: ReactNode }): ReactElement {
@@ -81,7 +81,7 @@ export function MessageDetails({ message }: { message: Message }): ReactElement 
       <DetailRow label="Date">
         <View style={styles.value}>
           <Text variant="footnote" weight="semibold" selectable>
-            {formatFullDate(message.date)}
+            {formatDateTime(message.date)}
           </Text>
         </View>
       </DetailRow>

@@ -12,9 +12,10 @@ import { Text } from '@/components/Text';
 import type { ThreadMessage } from '@/db/threads';
 import { useNow } from '@/hooks/useNow';
 import { useSettings } from '@/hooks/useSettings';
+import { getSenderName } from '@/lib/addresses';
 import { getSenderFacts } from '@/lib/avatars/resolveAvatar';
 import { formatListDate } from '@/lib/formatDate';
-import { getSenderName, summarizeRecipients } from '@/lib/reading/recipientSummary';
+import { summarizeRecipients } from '@/lib/reading/recipientSummary';
 import { MIN_TOUCH_SIZE, spacing, useTheme } from '@/theme';
 
 import { PAGE_MARGIN } from './layout';

@@ -7,9 +7,9 @@ import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
 import type { ThreadMessage } from '@/db/threads';
 import { useNow } from '@/hooks/useNow';
+import { getSenderName } from '@/lib/addresses';
 import { getSenderFacts } from '@/lib/avatars/resolveAvatar';
 import { formatListDate } from '@/lib/formatDate';
-import { getSenderName } from '@/lib/reading/recipientSummary';
 import { radius, spacing, useTheme } from '@/theme';
 
 import { getSender } from './messageAddresses';

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AccountDot } from '@/components/AccountDot';
 import { Text } from '@/components/Text';
-import { formatSubject } from '@/components/thread/threadText';
 import { useAccount } from '@/hooks/useAccounts';
 import { useMailboxes } from '@/hooks/useMailboxes';
 import type { MailboxRole, ThreadListItem } from '@/lib/mailTypes';
+import { formatSubject } from '@/lib/text';
 import { getAccountColor, spacing } from '@/theme';
 
 import { PAGE_MARGIN } from './layout';
@@ -35,7 +35,7 @@ export function ThreadTitle({ thread }: { thread: ThreadListItem }): ReactElemen
   return (
     <View style={styles.title}>
       <Text variant="heading" role="heading" selectable>
-        {formatSubject(thread)}
+        {formatSubject(thread.subject)}
       </Text>
       <View style={styles.location}>
         {account && <AccountDot color={getAccountColor(account)} />}

@@ -19,7 +19,7 @@ function releaseRows(rows: ThreadListItem[]): HeldRows {
 }
 
 /** Applies `rows` so that new mail moves no row of `previous`. Older pages are appended as usual. */
-export function holdNewRows(rows: ThreadListItem[], previous: HeldRows): HeldRows {
+function holdNewRows(rows: ThreadListItem[], previous: HeldRows): HeldRows {
   const sortDates = new Map(previous.sortDates);
   const getSortDate = (row: ThreadListItem): number => sortDates.get(row.id) ?? 0;
   const visibleDates = previous.visibleRows.map(getSortDate);

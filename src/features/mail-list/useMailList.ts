@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { useThreadList, type ThreadList } from '@/hooks/useThreadList';
+import { removeDuplicates } from '@/lib/collections';
 import type { ThreadListItem, ThreadListSelector } from '@/lib/mailTypes';
 
 import { useHeldRows } from './heldRows';
@@ -36,7 +37,7 @@ export function useMailList(selector: ThreadListSelector, listName: string): Mai
   const openThread = useCallback(
     (item: ThreadListItem) => {
       if (selector.view === 'unread') {
-        updateRetainedThreadIds((threadIds) => [...new Set([...threadIds, ...item.threadIds])]);
+        updateRetainedThreadIds((threadIds) => removeDuplicates([...threadIds, ...item.threadIds]));
       }
       navigateToThread(item);
     },

@@ -8,11 +8,11 @@ import { ListSection } from '@/components/ListSection';
 import { Skeleton, SkeletonGroup } from '@/components/Skeleton';
 import { SpringPressable } from '@/components/SpringPressable';
 import { Text } from '@/components/Text';
-import { formatSubject } from '@/components/thread/threadText';
 import { useAccounts } from '@/hooks/useAccounts';
 import { useNow } from '@/hooks/useNow';
 import { formatListDate } from '@/lib/formatDate';
 import type { ThreadListItem } from '@/lib/mailTypes';
+import { formatSubject } from '@/lib/text';
 import { getAccountColor, spacing } from '@/theme';
 
 import { useRecentThreads } from './useSender';
@@ -65,7 +65,7 @@ function RecentThreadRow({ thread, onPress }: RecentThreadRowProps): ReactElemen
   const { data: allAccounts = [] } = useAccounts();
   const accounts =
     allAccounts.length > 1 ? allAccounts.filter(({ id }) => thread.accountIds.includes(id)) : [];
-  const subject = formatSubject(thread);
+  const subject = formatSubject(thread.subject);
   const date = formatListDate(thread.date, useNow('day'));
 
   return (

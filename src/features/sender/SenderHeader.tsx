@@ -7,7 +7,8 @@ import { VerifiedMark } from '@/components/avatar/VerifiedMark';
 import { Text } from '@/components/Text';
 import { useAvatar } from '@/hooks/useAvatar';
 import { useSettings } from '@/hooks/useSettings';
-import { getEmailDomain, getSenderFacts, type AvatarKind } from '@/lib/avatars/resolveAvatar';
+import { getEmailDomain } from '@/lib/addresses';
+import { getSenderFacts, type AvatarKind } from '@/lib/avatars/resolveAvatar';
 import { spacing } from '@/theme';
 
 function describePictureSource(kind: AvatarKind, email: string): string {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { AvatarSettingsSection } from '@/components/avatar/AvatarSettingsSection';
 import { ListRow, SwitchRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
+import { CHANGE_FAILURE_TOAST } from '@/components/overlay/commonToasts';
 import { useToast } from '@/components/overlay/ToastProvider';
 import { Screen, ScreenHeader, ScreenScrollView } from '@/components/Screen';
 import type { Settings } from '@/db/schema/settings';
@@ -32,7 +33,7 @@ export function SettingsScreen(): ReactElement {
   const showToast = useToast();
 
   function showSaveError(): void {
-    showToast({ message: 'Couldn’t save that change. Try again.', isError: true });
+    showToast(CHANGE_FAILURE_TOAST);
   }
 
   function saveChanges(changes: Partial<Settings>): void {

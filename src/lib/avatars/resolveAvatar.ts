@@ -1,3 +1,4 @@
+import { getEmailDomain } from '../addresses';
 import type { DmarcResult } from '../mailTypes';
 
 /** The properties of one message that decide its sender's picture. A recipient has none. */
@@ -50,10 +51,6 @@ export function getSenderFacts({ dmarc, isSpam, bimiSelector }: SenderFacts): Se
 
 export function getPhotoKey(email: string): string {
   return email.trim().toLowerCase();
-}
-
-export function getEmailDomain(email: string): string {
-  return getPhotoKey(email.slice(email.lastIndexOf('@') + 1));
 }
 
 /** Returns the name under which the gateway serves this message's logo, or null if ineligible. */

@@ -1,4 +1,4 @@
-import { isSameEmail } from './recipients';
+import { isSameEmail } from '../addresses';
 import type { Identity } from './types';
 
 interface SendingAccount {

@@ -2,6 +2,7 @@ import { format } from 'date-fns';
 
 import { escapeHtml } from '../escapeHtml';
 import type { Address } from '../mailTypes';
+import { collapseWhitespace } from '../text';
 import { formatRecipient } from './recipients';
 import type { DraftContent, Quote } from './types';
 
@@ -75,5 +76,5 @@ export function buildBodyHtml({ body, signature, quote }: BodyParts): string | n
 }
 
 export function buildSnippet(body: string): string {
-  return body.replace(/\s+/g, ' ').trim().slice(0, 200);
+  return collapseWhitespace(body).slice(0, 200);
 }

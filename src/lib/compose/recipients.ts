@@ -1,14 +1,10 @@
 import { parseOneAddress } from 'email-addresses';
 
+import { isValidEmail } from '../addresses';
 import type { Address } from '../mailTypes';
 import { RECIPIENT_FIELDS, type RecipientField, type Recipients } from './types';
 
-const MAX_EMAIL_LENGTH = 254;
 const MAX_SEGMENT_LENGTH = 1000;
-
-const ATOM = String.raw`[\p{L}\p{N}!#$%&'*+/=?^_\x60{|}~-]+`;
-const LABEL = String.raw`[\p{L}\p{N}](?:[\p{L}\p{M}\p{N}-]*[\p{L}\p{M}\p{N}])?`;
-const EMAIL_PATTERN = new RegExp(`^${ATOM}(?:\\.${ATOM})*@${LABEL}(?:\\.${LABEL})+$`, 'u');
 
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff\0]/g;
 const SEPARATOR = /[,;\r\n，；、]/;
@@ -17,18 +13,6 @@ const SEGMENT = /(?:"[^"\r\n]*"|\([^()@\r\n]*\)|[^,;\r\n，；、])+/g;
 const NAME_AND_ADDRESS = /(.*?)([<([]?)\s*([^\s<>()[\]"]{1,254}@[^\s<>()[\]"]+)\s*[>)\]]?/gy;
 // "Rivera, Sam <sam@…>", as Outlook copies it. A lowercase word is a mistyped address instead.
 const UNQUOTED_SURNAME = /(^|[;\n>,])\s*(\p{Lu}[^,;\n<>@"]*),([^,;\n<>@"]+?) *</gu;
-
-export function isValidEmail(email: string): boolean {
-  return email.length <= MAX_EMAIL_LENGTH && EMAIL_PATTERN.test(email);
-}
-
-export function isSameEmail(first: string, second: string): boolean {
-  return first.toLowerCase() === second.toLowerCase();
-}
-
-export function includesEmail(addresses: { email: string }[], email: string): boolean {
-  return addresses.some((address) => isSameEmail(address.email, email));
-}
 
 /** Keeps the first occurrence of each address, with the first name that any occurrence has. */
 export function deduplicateRecipients(recipients: Address[]): Address[] {
@@ -99,6 +83,12 @@ export function parseRecipients(text: string): Address[] {
     .replace(/ ?[@＠] ?/g, '@')
     .replace(UNQUOTED_SURNAME, '$1"$2,$3" <');
   return deduplicateRecipients((cleanText.match(SEGMENT) ?? []).flatMap(parseSegment));
+}
+
+/** Returns the address in a single entry such as `Name <address>`. Other text is unchanged. */
+export function extractEmail(text: string): string {
+  const [recipient, ...others] = parseRecipients(text);
+  return recipient && others.length === 0 ? recipient.email : text;
 }
 
 /** True once the text in a recipient field should become chips without a further key press. */

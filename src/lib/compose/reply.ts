@@ -1,5 +1,7 @@
+import { includesEmail } from '../addresses';
+import { removeDuplicates } from '../collections';
 import type { Address } from '../mailTypes';
-import { deduplicateRecipients, includesEmail, listRecipients, mapRecipients } from './recipients';
+import { deduplicateRecipients, listRecipients, mapRecipients } from './recipients';
 import type { Recipients } from './types';
 
 const MAX_REFERENCE_COUNT = 20;
@@ -76,7 +78,7 @@ export function getThreadingHeaders(
   original: ThreadingHeaders & { messageIdHeader: string | null },
 ): ThreadingHeaders {
   const ancestors = original.references.length > 0 ? original.references : [original.inReplyTo];
-  const references = [...new Set([...ancestors, original.messageIdHeader])].filter(
+  const references = removeDuplicates([...ancestors, original.messageIdHeader]).filter(
     (id) => id !== null,
   );
   references.splice(1, Math.max(0, references.length - MAX_REFERENCE_COUNT));

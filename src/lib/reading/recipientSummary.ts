@@ -1,3 +1,4 @@
+import { getSenderName } from '../addresses';
 import { getNameWords } from '../avatars/initials';
 import type { Address } from '../mailTypes';
 
@@ -7,10 +8,6 @@ type OwnAddresses = ReadonlySet<string>;
 
 export function getShortName(address: Address): string {
   return getNameWords(address)[0] ?? getSenderName(address);
-}
-
-export function getSenderName({ name, email }: Address): string {
-  return name || email || 'Unknown sender';
 }
 
 function listNames(addresses: Address[], ownAddresses: OwnAddresses): string {

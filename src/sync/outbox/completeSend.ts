@@ -5,7 +5,9 @@ import { listMessageStates } from '@/db/messages';
 import type { Account } from '@/db/schema/accounts';
 import type { Draft, SendResult } from '@/db/schema/drafts';
 import type { Mailbox } from '@/db/schema/mailboxes';
-import { includesEmail, mapRecipients } from '@/lib/compose/recipients';
+import { includesEmail } from '@/lib/addresses';
+import { removeDuplicates } from '@/lib/collections';
+import { mapRecipients } from '@/lib/compose/recipients';
 
 import { createMailbox } from '../actions/createMailbox';
 import { archiveThreads, MissingMailboxError } from '../actions/threadActions';
@@ -38,7 +40,7 @@ async function ensureSentMailbox(
 async function archiveMessages(context: MailContext, messageIds: string[]): Promise<void> {
   const messages = await listMessageStates(context.db, messageIds);
   if (messages.length === 0) return;
-  const threadIds = [...new Set(messages.map((message) => message.threadId))];
+  const threadIds = removeDuplicates(messages.map((message) => message.threadId));
   try {
     await archiveThreads(context, { threadIds, messageIds });
   } catch (error) {

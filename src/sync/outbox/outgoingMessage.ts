@@ -2,8 +2,8 @@ import { formatISO } from 'date-fns';
 
 import type { OutgoingMessage, UploadFile } from '@/api/outgoing';
 import type { Draft, Submission } from '@/db/schema/drafts';
+import { isValidEmail } from '@/lib/addresses';
 import { buildBodyHtml, buildBodyText } from '@/lib/compose/messageBody';
-import { isValidEmail } from '@/lib/compose/recipients';
 import type { Address } from '@/lib/mailTypes';
 import type { FileService } from '@/services/types';
 

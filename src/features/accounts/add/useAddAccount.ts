@@ -9,8 +9,8 @@ import { addAccount } from '@/sync/accounts';
 import { signInWithOAuth } from '@/sync/oauth';
 
 import {
-  getEmailDomain,
   normalizeEmail,
+  parseEmailDomain,
   toServerSettings,
   type AccountValues,
   type InputRules,
@@ -59,7 +59,7 @@ export function useAddAccount(kind: AccountKind): AddAccountController {
     ...suggestServerValues(kind, ''),
   });
   const appliedSuggestion = useRef<ServerValues>(defaultValues);
-  const discovery = useServerDiscovery(getEmailDomain(email));
+  const discovery = useServerDiscovery(parseEmailDomain(email));
   const suggestion = suggestServerValues(kind, email, discovery.result);
 
   /** A discovered provider applies only while the form holds its hosts. */

@@ -7,6 +7,7 @@ import { AccountPictureEditor } from '@/components/avatar/AccountPictureEditor';
 import { Banner } from '@/components/Banner';
 import { ListRow, SwitchRow } from '@/components/ListRow';
 import { ListSection } from '@/components/ListSection';
+import { CHANGE_FAILURE_TOAST } from '@/components/overlay/commonToasts';
 import { useToast } from '@/components/overlay/ToastProvider';
 import { Screen, ScreenHeader, ScreenScrollView } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -50,9 +51,7 @@ export function AccountSettingsScreen({ account }: { account: Account }): ReactE
   const accountId = account.id;
 
   function saveChanges(changes: AccountChanges): void {
-    updateAccount(context, accountId, changes).catch(() =>
-      showToast({ message: 'Couldn’t save that change. Try again.', isError: true }),
-    );
+    updateAccount(context, accountId, changes).catch(() => showToast(CHANGE_FAILURE_TOAST));
   }
 
   return (

@@ -1,7 +1,9 @@
 import { object, string, ValidationError, type AnyObjectSchema } from 'yup';
 
 import type { Account } from '@/db/schema/accounts';
-import { isValidEmail, parseRecipients } from '@/lib/compose/recipients';
+import { getEmailDomain, isValidEmail } from '@/lib/addresses';
+import { extractEmail } from '@/lib/compose/recipients';
+import { collapseWhitespace } from '@/lib/text';
 import type { ServerSettings } from '@/sync/credentials';
 
 import { isRelatedHost, normalizeServerInput, type ServerInput } from './serverInput';
@@ -65,19 +67,18 @@ function createServerSchema({ oauthHosts }: InputRules): AnyObjectSchema {
 }
 
 export function normalizeEmail(text: string): string {
-  const [recipient, ...others] = parseRecipients(text);
-  return (recipient && others.length === 0 ? recipient.email : text).trim().toLowerCase();
+  return extractEmail(text).trim().toLowerCase();
 }
 
 /** Returns null unless `text` is a complete address. */
-export function getEmailDomain(text: string): string | null {
+export function parseEmailDomain(text: string): string | null {
   const email = normalizeEmail(text);
-  return isValidEmail(email) ? email.slice(email.lastIndexOf('@') + 1) : null;
+  return isValidEmail(email) ? getEmailDomain(email) : null;
 }
 
 export function normalizeValues(values: AccountValues, rules: InputRules): AccountValues {
   return {
-    displayName: values.displayName.replace(/\s+/g, ' ').trim(),
+    displayName: collapseWhitespace(values.displayName),
     email: normalizeEmail(values.email),
     // Providers display an app password in groups, but a chosen password may contain spaces.
     password: values.password.replace(rules.isAppPassword ? /\s/g : /[\r\n]/g, ''),

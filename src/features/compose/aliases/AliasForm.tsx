@@ -5,7 +5,8 @@ import { object, string } from 'yup';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
-import { includesEmail, isValidEmail, parseRecipients } from '@/lib/compose/recipients';
+import { includesEmail, isValidEmail } from '@/lib/addresses';
+import { extractEmail } from '@/lib/compose/recipients';
 import type { Identity } from '@/lib/compose/types';
 import { runInBackground } from '@/sync/context';
 
@@ -22,24 +23,18 @@ interface AliasFormProps {
   onRemove?(): void;
 }
 
-/** Also accepts an address pasted as `Name <address>` or with stray spaces. */
-function cleanEmail(text = ''): string {
-  const [recipient, ...others] = parseRecipients(text);
-  return recipient && others.length === 0 ? recipient.email : text;
-}
-
 function createAliasSchema(otherIdentities: Identity[]) {
   return object({
     name: string().trim().required('Enter the name that people will see.'),
     email: string()
       .defined()
       .test('valid', 'Enter an address like name@example.com.', (text) =>
-        isValidEmail(cleanEmail(text)),
+        isValidEmail(extractEmail(text)),
       )
       .test(
         'unique',
         'This account already has that address.',
-        (text) => !includesEmail(otherIdentities, cleanEmail(text)),
+        (text) => !includesEmail(otherIdentities, extractEmail(text)),
       ),
   });
 }
@@ -54,7 +49,7 @@ export function AliasForm({
   const form = useForm({
     defaultValues: initialValues,
     validators: { onSubmitAsync: createAliasSchema(otherIdentities) },
-    onSubmit: ({ value }) => onSave({ name: value.name.trim(), email: cleanEmail(value.email) }),
+    onSubmit: ({ value }) => onSave({ name: value.name.trim(), email: extractEmail(value.email) }),
   });
 
   function submitForm(): void {

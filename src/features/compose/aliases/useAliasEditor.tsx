@@ -1,3 +1,4 @@
+import { CHANGE_FAILURE_TOAST } from '@/components/overlay/commonToasts';
 import { useDialogs } from '@/components/overlay/DialogProvider';
 import { useToast } from '@/components/overlay/ToastProvider';
 import { useMailContext } from '@/hooks/useMailContext';
@@ -19,7 +20,7 @@ export function useAliasEditor(mainIdentity: Identity, aliases: Identity[]): Ali
   const { accountId } = mainIdentity;
 
   function reportFailure(): void {
-    showToast({ message: 'Couldn’t save that change. Try again.', isError: true });
+    showToast(CHANGE_FAILURE_TOAST);
   }
 
   async function removeAlias(alias: Identity, aliasId: string): Promise<void> {

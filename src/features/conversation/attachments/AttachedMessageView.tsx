@@ -4,7 +4,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomBarInset } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { Attachment } from '@/db/schema/messages';
+import { formatDateTime } from '@/lib/formatDate';
 import { getAttachmentName } from '@/lib/reading/attachmentNames';
+import { formatSubject } from '@/lib/text';
 import type { LoadedAttachedMessage } from '@/sync/reading/loadAttachedMessage';
 import { spacing } from '@/theme';
 
@@ -13,7 +15,6 @@ import { BodyPlaceholder } from '../body/BodyPlaceholder';
 import { prepareContent } from '../body/messageDocument';
 import { BlockedImagesBanner } from '../body/RemoteImagesBanner';
 import { useFontFaces } from '../body/useFontFaces';
-import { formatFullDate } from '../formatFullDate';
 import { PAGE_MARGIN } from '../layout';
 import { FileFailure } from './FileFailure';
 import { useAttachedMessage } from './useAttachment';
@@ -33,14 +34,14 @@ function AttachedHeader({ message }: { message: LoadedAttachedMessage }): ReactE
     From: joinAddresses([message.sender]),
     To: joinAddresses(message.to),
     Cc: joinAddresses(message.cc),
-    Date: message.date ? formatFullDate(Date.parse(message.date)) : '',
+    Date: message.date ? formatDateTime(Date.parse(message.date)) : '',
     Files: files.map(getAttachmentName).join(', '),
   }).filter(([, value]) => value !== '');
 
   return (
     <View style={styles.header}>
       <Text variant="heading" role="heading" selectable>
-        {message.subject || 'No subject'}
+        {formatSubject(message.subject)}
       </Text>
       {fields.map(([label, value]) => (
         <View key={label} style={styles.field}>

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Text } from 'react-native';
 
 import type { HtmlViewProps, Services } from '@/services/types';
-import { flushPromises } from '@/testing/FakeClock';
+import { actAndFlush } from '@/testing/mailList';
 import { ReadingHarness } from '@/testing/ReadingHarness';
 import { renderRoutes } from '@/testing/renderRoutes';
 
@@ -36,11 +36,6 @@ export function createHarness(services: Partial<Services> = {}): ReadingHarness 
   return new ReadingHarness({ HtmlView: FakeHtmlView, ...services });
 }
 
-/** Lets the queries and writes that the last step started reach the screen. */
-export async function flushUpdates(): Promise<void> {
-  for (let round = 0; round < 5; round += 1) await act(flushPromises);
-}
-
 export async function renderConversation(harness: ReadingHarness, path: string): Promise<void> {
   renderRoutes(
     {
@@ -54,18 +49,18 @@ export async function renderConversation(harness: ReadingHarness, path: string):
   );
   act(() => router.push(`/thread/${path}`));
   await screen.findByRole('button', { name: 'Back' });
-  await flushUpdates();
+  await actAndFlush();
 }
 
 export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await flushUpdates();
+  await actAndFlush();
 }
 
 export async function postDocumentEvent(event: DocumentEvent): Promise<void> {
   const document = await screen.findByTestId('document', { includeHiddenElements: true });
   fireEvent(document, 'message', JSON.stringify(event));
-  await flushUpdates();
+  await actAndFlush();
 }
 
 export async function findRouteParameters(): Promise<unknown> {

@@ -1,0 +1,5 @@
+import { formatSubject } from './text';
+
+it('names a blank subject', () => {
+  expect(formatSubject(' ')).toBe('No subject');
+});
