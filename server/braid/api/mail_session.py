@@ -57,7 +57,6 @@ class MailSession:
     async def access_server(self, server: ServerSettings) -> AsyncIterator[None]:
         """Wraps one operation on `server` in the concurrency and failed-login limits."""
         host = to_ascii_host(server.host)
-        # The slot comes first, so that parallel guesses cannot all pass the check at once.
         async with (
             self.context.concurrency_limiter.acquire_slot(
                 client=self.client, host=host, username=self.account.normalized_username

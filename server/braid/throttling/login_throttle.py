@@ -1,7 +1,8 @@
 """Keeps the gateway from being used to guess passwords."""
 
+import asyncio
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 
 from limits import RateLimitItem, parse
 from limits.storage import MemoryStorage
@@ -15,6 +16,10 @@ from braid.throttling.rate_limiter import RateLimiter
 
 ACCEPTED_PASSWORD_LIFETIME = parse("1 per day")
 REJECTED_PASSWORD_LIFETIME = parse("1 per hour")
+ADMISSION_RETRY_SECONDS = 0.2
+
+# The limit's text, scope and subject.
+_Limit = tuple[str, str, str]
 
 
 class ExpiringSet:
@@ -38,6 +43,9 @@ class LoginThrottle:
     A password that the server has accepted is exempt, so that guesses by others cannot lock a
     user out. A repeated wrong password is one guess, so that a phone that retries an outdated
     password does not block its replacement.
+
+    A login in progress counts as a guess until it ends, so parallel logins cannot exceed a limit:
+    those that might exceed it wait for the earlier ones.
     """
 
     def __init__(self, settings: Settings, rate_limiter: RateLimiter) -> None:
@@ -62,25 +70,40 @@ class LoginThrottle:
             (self._settings.failed_logins_per_account, "failed_logins_per_account", login),
             (self._settings.failed_logins_per_client, "failed_logins_per_client", client),
         ]
-        if password_hash not in self._accepted_passwords:
-            for limit in limits:
-                await self._rate_limiter.require_capacity(*limit)
-        try:
-            yield
-        except GatewayError as error:
-            if (
-                error.code is ErrorCode.AUTH_FAILED
-                and password_hash not in self._rejected_passwords
-            ):
-                self._rejected_passwords.add(password_hash)
-                for limit in limits:
-                    await self._rate_limiter.record(*limit)
-            raise
+        async with await self._wait_for_admission(password_hash, limits):
+            try:
+                yield
+            except GatewayError as error:
+                if (
+                    error.code is ErrorCode.AUTH_FAILED
+                    and password_hash not in self._rejected_passwords
+                ):
+                    self._rejected_passwords.add(password_hash)
+                    for limit in limits:
+                        await self._rate_limiter.record(*limit)
+                raise
 
     def record_accepted_password(self, account: MailAccount, host: str) -> None:
         """Separate from `guard_login`, because an operation can succeed without logging in."""
         if account.auth_type == "PASSWORD":
             self._accepted_passwords.add(self._hash_password(account, host))
+
+    async def _wait_for_admission(self, password_hash: str, limits: list[_Limit]) -> AsyncExitStack:
+        """Returns the pending events of the login, for the caller to close."""
+        loop = asyncio.get_running_loop()
+        deadline = loop.time() + self._settings.mail_timeout_seconds
+        while password_hash not in self._accepted_passwords:
+            for limit in limits:
+                await self._rate_limiter.require_capacity(*limit)
+            async with AsyncExitStack() as stack:
+                events = [self._rate_limiter.hold_pending_event(*limit) for limit in limits]
+                if all([await stack.enter_async_context(event) for event in events]):
+                    return stack.pop_all()
+            if loop.time() >= deadline:
+                raise GatewayError(ErrorCode.RATE_LIMITED, "Too many logins are in progress.")
+            # Another instance cannot signal the end of its logins.
+            await asyncio.sleep(ADMISSION_RETRY_SECONDS)
+        return AsyncExitStack()
 
     def _hash_password(self, account: MailAccount, host: str) -> str:
         return compute_keyed_hash(self._settings.secret_key, host, account.username, account.secret)

@@ -21,7 +21,9 @@ DEADLOCK_TIMEOUT_SECONDS = 30
 
 
 def create_client(database_url, dependencies, **overrides):
-    app = create_app(build_settings(database_url, **overrides), dependencies)
+    # All requests come from one client, whose unverified logins would otherwise wait in turn.
+    settings = build_settings(database_url, failed_logins_per_client="1000 per hour", **overrides)
+    app = create_app(settings, dependencies)
     return httpx2.AsyncClient(transport=httpx2.ASGITransport(app), base_url="http://gateway.test")
 
 

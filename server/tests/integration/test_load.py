@@ -39,6 +39,8 @@ def gateway(mail_server, database_url):
         "ALLOWED_PRIVATE_NETWORKS": mail_server.host,
         "EXTRA_CA_FILE": str(mail_server.ca_path),
         "MAIL_TIMEOUT_SECONDS": "120",
+        # All requests come from one client, whose unverified logins would otherwise wait in turn.
+        "FAILED_LOGINS_PER_CLIENT": "1000 per hour",
     }
     with socket.create_server(("127.0.0.1", 0), backlog=2 * ACCOUNT_COUNT) as listener:
         command = [sys.executable, "-m", "uvicorn", "--fd", str(listener.fileno())]

@@ -1,4 +1,5 @@
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 
 import httpx2
 import pytest
@@ -78,6 +79,19 @@ def test_instances_share_rate_limits(start_gateway, connect_client, redis_server
     post_sync(first_client, account.model_copy(update={"secret": "wrong"}))
 
     assert get_error_code(post_sync(second_client, account)) == "rate_limited"
+
+
+def test_parallel_guesses_on_two_instances_stay_within_the_limit(
+    start_gateway, connect_client, redis_server, account
+):
+    settings = {"REDIS_URL": redis_server.url, "FAILED_LOGINS_PER_ACCOUNT": "3 per hour"}
+    clients = [connect_client(start_gateway(**settings)) for _ in range(2)]
+    guesses = [account.model_copy(update={"secret": f"guess-{index}"}) for index in range(16)]
+
+    with ThreadPoolExecutor(len(guesses)) as executor:
+        error_codes = list(map(get_error_code, executor.map(post_sync, clients * 8, guesses)))
+
+    assert (error_codes.count("auth_failed"), error_codes.count("rate_limited")) == (3, 13)
 
 
 def test_send_works_after_redis_stops(
