@@ -29,6 +29,7 @@ _TOKEN = re.compile(
     re.VERBOSE | re.DOTALL,
 )
 _COMMENT = re.compile(_COMMENT_PATTERN, re.DOTALL)
+_PLAIN_ADDRESS = re.compile(rb"[\w.+=-]++@[\w.-]++")
 _SPACED_DELIMITER = re.compile(r" ?([@.]) ?")
 _QUOTED_LOCAL_PART_ADDRESS = re.compile(r'"[^"]*"@\S+')
 _SOURCE_ROUTE_OR_SCHEME = re.compile(r"^(?:@[^:]*|mailto|smtp):", re.IGNORECASE)
@@ -80,7 +81,7 @@ def _split_mailboxes(value: bytes) -> list[_Mailbox]:
 def _build_address(mailbox: _Mailbox) -> Address:
     if mailbox.angle_address is not None:
         email = _extract_email(_COMMENT.sub(b"", mailbox.angle_address))
-        name = decode_header_text(mailbox.phrase)
+        name = decode_header_text(mailbox.phrase.strip(b" "))
     elif mailbox.has_address:
         email = _extract_email(mailbox.source)
         name = decode_header_text(mailbox.phrase).rpartition(email or "@")[0].strip(" <,")
@@ -92,6 +93,8 @@ def _build_address(mailbox: _Mailbox) -> Address:
 
 def _extract_email(value: bytes) -> str:
     """Drops a source route, stray words and whitespace from around an address."""
+    if _PLAIN_ADDRESS.fullmatch(value):
+        return value.decode("ascii")
     text = normalize_line(decode_text(value))
     if _QUOTED_LOCAL_PART_ADDRESS.fullmatch(text):
         return text

@@ -24,6 +24,7 @@ ENCODED_WORD_PATTERN = r"=\?([^?\s]*)\?([bBqQ])\?((?:[^?]++|(?<!=)\?(?!=))*+)\?=
 _FIELD = re.compile(rb"^([!-9;-~]+)[ \t]*:(.*(?:\n[ \t].*)*)", re.MULTILINE)
 _ENCODED_WORD = re.compile(ENCODED_WORD_PATTERN.encode())
 _ENCODED_WORD_RUN = re.compile(rb"%b(?:\s*%b)*" % ((_ENCODED_WORD.pattern,) * 2))
+_PRINTABLE_ASCII = re.compile(rb"[\t -~]*")
 _QUOTED_PAIR = re.compile(rb"\\(.)", re.DOTALL)
 # Bidirectional overrides can disguise a file's extension or a sender's name.
 _CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f\u202a-\u202e\u2066-\u2069]")
@@ -43,6 +44,11 @@ def get_first_value(fields: HeaderFields, name: str) -> bytes:
 
 def decode_header_text(value: bytes) -> str:
     """Decodes an unstructured header value to one line of text."""
+    if b"=?" not in value and _PRINTABLE_ASCII.fullmatch(value):
+        # Most values, which need neither charset detection nor normalization.
+        return " ".join(value.decode("ascii").split())
+    if _ENCODED_WORD_RUN.fullmatch(value):
+        return normalize_line(_decode_encoded_words(value))
     segments = []
     index = 0
     for run in _ENCODED_WORD_RUN.finditer(value):
@@ -54,7 +60,7 @@ def decode_header_text(value: bytes) -> str:
 
 
 def unescape_quoted_pairs(value: bytes) -> bytes:
-    return _QUOTED_PAIR.sub(rb"\1", value)
+    return _QUOTED_PAIR.sub(rb"\1", value) if b"\\" in value else value
 
 
 def normalize_line(text: str) -> str:

@@ -68,6 +68,7 @@ def parse_headers(header_block: bytes) -> MessageHeaders:
     delivered_to = _get_recipients(fields, "delivered-to") + _get_recipients(
         fields, "x-original-to"
     )
+    selector = get_first_value(fields, "bimi-selector")
     return MessageHeaders(
         subject=decode_header_text(get_first_value(fields, "subject")),
         sender=senders[0],
@@ -85,7 +86,7 @@ def parse_headers(header_block: bytes) -> MessageHeaders:
         authentication_results=[
             decode_text(value) for value in fields.get("authentication-results", [])
         ],
-        bimi_selector=parse_selector_header(decode_text(get_first_value(fields, "bimi-selector"))),
+        bimi_selector=parse_selector_header(decode_text(selector)) if selector else None,
     )
 
 

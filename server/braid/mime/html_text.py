@@ -9,7 +9,7 @@ _INVISIBLE_TAGS = {"head", "title", "style", "script", "template", "svg", "xml",
 _PARAGRAPH_TAGS = {"p", "h1", "h2", "h3", "h4", "h5", "h6", "ul", "ol", "pre", "blockquote"}
 _LINE_TAGS = {"div", "tr", "li", "dt", "dd", "table", "center", "section", "article", "hr"}
 _CELL_TAGS = {"td", "th"}
-_COLLAPSIBLE_WHITESPACE = re.compile(r"[ \t\r\n\f]+")
+_REPEATED_SPACES = re.compile(r"  +")
 _BLANK_LINES = re.compile(r"\n{3,}")
 
 
@@ -31,7 +31,7 @@ class _TextWriter:
         self._line_segments.append(last_line)
 
     def end_line(self, *, keeps_blank: bool) -> None:
-        line = _COLLAPSIBLE_WHITESPACE.sub(" ", "".join(self._line_segments)).strip(" ")
+        line = _collapse_whitespace("".join(self._line_segments))
         self._line_segments.clear()
         if line or keeps_blank:
             prefix = ">" * self.quote_depth + " " if self.quote_depth else ""
@@ -64,6 +64,13 @@ def convert_html_to_text(html: str) -> str:
             writer.write_text(node.text_content or "")
     writer.end_line(keeps_blank=False)
     return _BLANK_LINES.sub("\n\n", "\n".join(writer.lines)).strip()
+
+
+def _collapse_whitespace(text: str) -> str:
+    """One pattern for all whitespace would replace every single space, which is slower."""
+    for character in "\t\r\n\f":
+        text = text.replace(character, " ")
+    return _REPEATED_SPACES.sub(" ", text).strip(" ")
 
 
 def _iterate_nodes(root: LexborNode | None) -> Iterator[tuple[LexborNode, bool]]:

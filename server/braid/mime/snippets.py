@@ -40,6 +40,8 @@ _MARKUP = re.compile(
     | [\u00ad\u034f\u200b\u2060\ufffc] | [\u200c\u200e\u200f](?!\w)""",
     re.VERBOSE,
 )
+# Only markup that starts with a bracket can contain a space, so none crosses the end of this match.
+_LEADING_WORDS = re.compile(rf"[^<(\[]{{{SNIPPET_LENGTH},{SNIPPET_LENGTH + 50}}}(?= )")
 
 
 def get_snippet_source_size(part: MimePart) -> int:
@@ -68,6 +70,11 @@ def summarize_text(text: str) -> str:
 
 
 def _remove_markup(text: str) -> str:
+    """May omit the text after the first SNIPPET_LENGTH characters of the result."""
+    if leading_words := _LEADING_WORDS.match(text):
+        snippet = normalize_line(_MARKUP.sub(" ", leading_words[0]))
+        if len(snippet) >= SNIPPET_LENGTH:
+            return snippet
     return normalize_line(_MARKUP.sub(" ", text))
 
 

@@ -96,6 +96,13 @@ def test_snippet_of_html_has_no_markup_or_preheader_padding():
     assert parse_message_outline(build_html(html)).snippet == "Tom & Ann Hi"
 
 
+@pytest.mark.parametrize("markup", ["[image: a long description]", "<a href=x>", "---- &nbsp;"])
+@pytest.mark.parametrize("word_count", [30, 38, 39, 40, 50])
+def test_snippet_of_a_long_text_is_filled_past_its_markup(markup, word_count):
+    text = f"{'word ' * word_count}{markup} {'word ' * 60}"
+    assert parse_message_outline(build_text(text)).snippet == " ".join(["word"] * 40)
+
+
 def test_snippet_of_a_long_unlabelled_line_has_no_broken_character():
     raw_message = build_entity("text/plain", "語" * 2000)
 
