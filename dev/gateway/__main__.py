@@ -3,6 +3,7 @@
 import uvicorn
 
 from braid.db.migrate import upgrade_database
+from braid.production import freeze_startup_objects
 from braid.settings import Settings
 from dev.gateway.app import create_dev_app
 from dev.gateway.logos.companies import add_demo_roots
@@ -12,8 +13,10 @@ from dev.gateway.settings import DevSettings
 def main() -> None:
     settings, dev_settings = add_demo_roots(Settings()), DevSettings()
     upgrade_database(settings.database_url)
+    app = create_dev_app(settings, dev_settings)
+    freeze_startup_objects()
     uvicorn.run(
-        create_dev_app(settings, dev_settings),
+        app,
         host=dev_settings.host,
         port=dev_settings.port,
         # The application writes its own access log, without query strings.

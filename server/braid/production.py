@@ -1,5 +1,6 @@
 """The production entry point: `uvicorn --factory braid.production:create_production_app`."""
 
+import gc
 import logging
 
 import httpx2
@@ -10,6 +11,7 @@ from braid.dependencies import Dependencies
 from braid.mail.imap.backend import ImapBackend
 from braid.mail.pop.backend import PopBackend
 from braid.mail.smtp.transport import SmtpTransport
+from braid.mail.stream import create_response_budget
 from braid.main import create_app
 from braid.network.dns import SystemDnsResolver
 from braid.network.guard import GuardedConnector
@@ -26,6 +28,7 @@ def build_dependencies(
     connector = GuardedConnector(settings.allowed_private_networks)
     tls_context = create_tls_context(settings.extra_ca_file)
     timeout_seconds = settings.mail_timeout_seconds
+    response_budget = create_response_budget()
     client_ids = {
         GOOGLE_OAUTH.id: settings.google_oauth_client_id,
         MICROSOFT_OAUTH.id: settings.microsoft_oauth_client_id,
@@ -34,9 +37,11 @@ def build_dependencies(
         engine=create_database_engine(settings.database_url),
         providers=providers,
         imap_backend=ImapBackend(
-            connector, tls_context, providers, timeout_seconds=timeout_seconds
+            connector, tls_context, providers, response_budget, timeout_seconds=timeout_seconds
         ),
-        pop_backend=PopBackend(connector, tls_context, providers, timeout_seconds=timeout_seconds),
+        pop_backend=PopBackend(
+            connector, tls_context, providers, response_budget, timeout_seconds=timeout_seconds
+        ),
         mail_transport=SmtpTransport(connector, tls_context, timeout_seconds),
         dns_resolver=SystemDnsResolver(),
         https_fetcher=GuardedHttpsFetcher(connector, tls_context),
@@ -45,7 +50,14 @@ def build_dependencies(
     )
 
 
+def freeze_startup_objects() -> None:
+    """Otherwise each full garbage collection scans every imported module while requests wait."""
+    gc.freeze()
+
+
 def create_production_app() -> FastAPI:
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(message)s")
     settings = Settings()
-    return create_app(settings, build_dependencies(settings))
+    app = create_app(settings, build_dependencies(settings))
+    freeze_startup_objects()
+    return app

@@ -2,7 +2,6 @@
 
 import asyncio
 import time
-from collections import Counter
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from http import HTTPStatus
@@ -13,6 +12,7 @@ from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from braid.api.rate_limits import get_client_id
+from braid.byte_budget import ByteBudget
 
 # A body up to this size needs no reservation, so that uploads cannot block a sync or an action.
 MAX_UNRESERVED_BYTES = 256 * 1024
@@ -23,23 +23,11 @@ BODY_TIMEOUT_SECONDS = 60
 MIN_BODY_BYTES_PER_SECOND = 4 * 1024
 
 
-class BodyBudget:
-    """The bytes reserved for the bodies of requests in progress."""
-
-    def __init__(self) -> None:
-        self._bytes_by_client: Counter[str] = Counter()
-
-    def reserve_bytes(self, client: str, byte_count: int) -> None:
-        if (
-            self._bytes_by_client[client] + byte_count > MAX_RESERVED_BYTES_PER_CLIENT
-            or self._bytes_by_client.total() + byte_count > MAX_RESERVED_BYTES
-        ):
-            raise HTTPException(HTTPStatus.SERVICE_UNAVAILABLE, "Too many uploads are in progress.")
-        self._bytes_by_client[client] += byte_count
-
-    def release_bytes(self, client: str, byte_count: int) -> None:
-        # Subtraction also removes a client whose count reaches zero.
-        self._bytes_by_client -= Counter({client: byte_count})
+def create_body_budget() -> ByteBudget:
+    """The owner of a reservation is the client."""
+    return ByteBudget(
+        max_bytes=MAX_RESERVED_BYTES, max_bytes_per_owner=MAX_RESERVED_BYTES_PER_CLIENT
+    )
 
 
 @dataclass
@@ -50,7 +38,7 @@ class _BodyReader:
     client: str
     declared_bytes: int
     max_bytes: int
-    budget: BodyBudget
+    budget: ByteBudget
     get_time: Callable[[], float]
     deadline: float
     received_bytes: int = 0
@@ -82,7 +70,10 @@ class _BodyReader:
                 f"The request body exceeds {self.max_bytes} bytes.",
             )
         if byte_count > max(self.reserved_bytes, MAX_UNRESERVED_BYTES):
-            self.budget.reserve_bytes(self.client, byte_count - self.reserved_bytes)
+            if not self.budget.reserve_bytes(self.client, byte_count - self.reserved_bytes):
+                raise HTTPException(
+                    HTTPStatus.SERVICE_UNAVAILABLE, "Too many uploads are in progress."
+                )
             self.reserved_bytes = byte_count
 
 
@@ -97,7 +88,7 @@ class BodyLimitMiddleware:
     default_max_bytes: int
     max_bytes_by_path: Mapping[str, int]
     get_time: Callable[[], float] = time.monotonic
-    budget: BodyBudget = field(default_factory=BodyBudget)
+    budget: ByteBudget = field(default_factory=create_body_budget)
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         # No GET route reads a body.

@@ -22,6 +22,9 @@ class Connection(Protocol):
 
     def begin_operation(self) -> None: ...
 
+    def end_operation(self) -> None:
+        """Frees the responses of the operation. Never raises."""
+
     def close(self) -> None:
         """Never raises."""
 
@@ -123,6 +126,8 @@ class ConnectionPool(Generic[ConnectionT]):
             if isinstance(error, ConnectionFailedError) or not isinstance(error, GatewayError):
                 connection.stream.close()
             raise
+        finally:
+            connection.end_operation()
 
     def _acquire_slot(self, account: MailAccount) -> _Slot[ConnectionT]:
         key = hmac.digest(self._hash_key, account.model_dump_json().encode(), "sha256")

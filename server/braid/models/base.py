@@ -7,10 +7,14 @@ from pydantic.alias_generators import to_camel
 
 # CR, LF and NUL would end or corrupt a protocol command or a header line.
 SINGLE_LINE_PATTERN = r"^[^\r\n\x00]*$"
+MAX_MAILBOX_PATH_LENGTH = 1000
 
 ProtocolText = Annotated[str, StringConstraints(pattern=SINGLE_LINE_PATTERN, max_length=1000)]
 MailboxPath = Annotated[
-    str, StringConstraints(pattern=SINGLE_LINE_PATTERN, min_length=1, max_length=1000)
+    str,
+    StringConstraints(
+        pattern=SINGLE_LINE_PATTERN, min_length=1, max_length=MAX_MAILBOX_PATH_LENGTH
+    ),
 ]
 
 # An IMAP UID in decimal, or a POP UIDL.

@@ -32,9 +32,11 @@ def connect_client():
     """Returns a client whose `host`, which selects the provider, resolves to `server`."""
     with ExitStack() as stack:
 
-        def connect(server, host="mail.test", security="NONE", timeout_seconds=20, **fields):
+        def connect(
+            server, host="mail.test", security="NONE", timeout_seconds=20, budget=None, **fields
+        ):
             protocol = "IMAP" if server.is_imap else "POP"
-            backend = create_backend(protocol, None, KNOWN_PROVIDERS, timeout_seconds)
+            backend = create_backend(protocol, None, KNOWN_PROVIDERS, timeout_seconds, budget)
             stack.callback(backend.close)
             incoming = build_server(host, server.port, security)
             return BackendClient(

@@ -1,19 +1,22 @@
 """Each reliance on IMAPClient's and imaplib's internals, so that an upgrade fails here first."""
 
 import socket
+import tracemalloc
 from contextlib import closing
 
 import pytest
 
 from braid.mail.imap.client import PIPELINE_WINDOW_BYTES, StreamImapClient
-from braid.mail.stream import MailStream
+from braid.mail.stream import MailStream, create_response_budget
 from tests.mail.scripted_server import format_literal
 
 
 @pytest.fixture
 def client(imap_server):
     connection = socket.create_connection(("127.0.0.1", imap_server.port))
-    with closing(MailStream(connection, "unresolvable.test", timeout_seconds=20)) as stream:
+    with closing(
+        MailStream(connection, "unresolvable.test", 20, create_response_budget())
+    ) as stream:
         client = StreamImapClient(stream)
         client.login("user", "inert")
         client.capabilities()
@@ -58,6 +61,17 @@ def test_discarded_responses_are_not_returned(client):
     client.send_commands(["EXAMINE INBOX"])
     client.discard_responses()
     assert client.pop_responses("EXISTS") == []
+
+
+def test_discarded_responses_free_their_memory(client, imap_server):
+    long_text = "a" * 2**22
+    imap_server.add_rule("NOOP", f"* OK {long_text}", f"OK {long_text}")
+    tracemalloc.start()
+    client.send_commands(["NOOP"])
+    client.discard_responses()
+    allocated_bytes, _ = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+    assert allocated_bytes < len(long_text)
 
 
 def test_library_command_works_after_a_read_only_selection(client, imap_server):

@@ -25,6 +25,9 @@ class FakeConnection:
     def begin_operation(self):
         self.has_responded = False
 
+    def end_operation(self):
+        pass
+
     def close(self):
         self.is_closed = True
 

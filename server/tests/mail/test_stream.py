@@ -1,6 +1,11 @@
 from unittest.mock import Mock
 
-from braid.mail.stream import MAX_OPERATION_BYTES, MIN_BYTES_PER_SECOND, MailStream
+from braid.mail.stream import (
+    MAX_OPERATION_BYTES,
+    MIN_BYTES_PER_SECOND,
+    MailStream,
+    create_response_budget,
+)
 from tests.support.error_codes import expect_error_code
 
 TIMEOUT_SECONDS = 20
@@ -20,7 +25,9 @@ class FakeSocket(Mock):
 
 def create_stream(chunk):
     connection = FakeSocket(chunk=chunk)
-    return MailStream(connection, "mail.test", TIMEOUT_SECONDS, lambda: connection.now)
+    return MailStream(
+        connection, "mail.test", TIMEOUT_SECONDS, create_response_budget(), lambda: connection.now
+    )
 
 
 def test_server_that_drips_bytes_times_out_at_the_deadline():

@@ -8,6 +8,7 @@ from pydantic import TypeAdapter
 
 from braid.mail.imap.backend import ImapBackend
 from braid.mail.pop.backend import PopBackend
+from braid.mail.stream import create_response_budget
 from braid.models.actions import Action
 from braid.models.message import AttachmentQuery, MessageQuery
 from braid.models.outgoing import AppendRequest, OutgoingAddress, OutgoingMessage
@@ -20,13 +21,14 @@ from tests.support.raw_messages import NOW, create_raw_message
 ACTION_ADAPTER = TypeAdapter(Action)
 
 
-def create_backend(protocol, tls_context=None, providers=(), timeout_seconds=20):
+def create_backend(protocol, tls_context=None, providers=(), timeout_seconds=20, budget=None):
     """Returns a real backend that resolves every host to loopback."""
     connector = GuardedConnector([ip_network("127.0.0.1")], resolve_host=lambda _: ["127.0.0.1"])
     return (ImapBackend if protocol == "IMAP" else PopBackend)(
         connector,
         tls_context or ssl.SSLContext(ssl.PROTOCOL_TLS_CLIENT),
         ProviderTable(providers),
+        budget or create_response_budget(),
         timeout_seconds=timeout_seconds,
     )
 

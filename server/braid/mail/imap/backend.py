@@ -5,6 +5,7 @@ from collections.abc import Callable, Iterator, Sequence
 from functools import partial
 from typing import TypeVar
 
+from braid.byte_budget import ByteBudget
 from braid.mail.imap import actions as imap_actions
 from braid.mail.imap import append, content, search, sync
 from braid.mail.imap.connection import ImapConnection
@@ -35,10 +36,11 @@ class ImapBackend:
         connector: GuardedConnector,
         tls_context: ssl.SSLContext,
         providers: ProviderTable,
+        response_budget: ByteBudget,
         *,
         timeout_seconds: float = 20,
     ) -> None:
-        self._opener = StreamOpener(connector, tls_context, timeout_seconds)
+        self._opener = StreamOpener(connector, tls_context, timeout_seconds, response_budget)
         self._providers = providers
         limits = PoolLimits(idle_seconds=IDLE_SECONDS, wait_seconds=timeout_seconds)
         self._pool = ConnectionPool(self._open_connection, self._get_connection_limit, limits)

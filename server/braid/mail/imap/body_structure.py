@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from braid.mail.imap.connection import FetchItems
+from braid.mail.imap.fetch_parser import FetchItems
 from braid.mime.parameters import decode_parameters
 from braid.mime.structure import MimePart
 

@@ -35,6 +35,9 @@ def decode_mailbox(name: bytes | int) -> str:
     # The parser returns an unquoted name that consists of digits as a number.
     if isinstance(name, int):
         return str(name)
+    if name.isascii() and b"&" not in name:
+        # Nothing is encoded, and IMAPClient's decoder is slow.
+        return name.decode("ascii")
     try:
         return str(decode_utf7(name))
     except UnicodeDecodeError:
@@ -63,6 +66,9 @@ class _StreamImap(imaplib.IMAP4):
 
     def shutdown(self) -> None:
         self._stream.close()
+
+    def _log(self, line: str) -> None:
+        """imaplib would keep the last ten lines, of any length, for debugging."""
 
     def _get_capabilities(self) -> None:
         """imaplib sends CAPABILITY even when the greeting lists them, which costs a round trip."""
@@ -129,6 +135,8 @@ class StreamImapClient(IMAPClient):  # type: ignore[misc]  # IMAPClient has no t
 
     def discard_responses(self) -> None:
         self._protocol.untagged_responses.clear()
+        # The last line and the last continuation request.
+        vars(self._protocol).update(mo=None, continuation_response="")
 
     def allow_mailbox_commands(self) -> None:
         """imaplib does not see a SELECT in `send_commands`, so the server checks the state."""

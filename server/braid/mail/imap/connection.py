@@ -1,29 +1,26 @@
 """A logged-in IMAP connection and the commands that several operations share."""
 
-import re
 from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from functools import lru_cache
 from typing import Any
 
 from imapclient.exceptions import ProtocolError
-from imapclient.response_parser import parse_fetch_response, parse_response
+from imapclient.response_parser import parse_response
 
 from braid.errors import ErrorCode, GatewayError
 from braid.mail.errors import ConnectionFailedError
 from braid.mail.imap.client import ResponseRecord, StreamImapClient, quote_mailbox
 from braid.mail.imap.errors import create_refusal_error, is_unexplained_refusal
+from braid.mail.imap.fetch_parser import FetchItems, parse_fetch_records
 from braid.mail.imap.uid_set import format_uid_batches
 from braid.mail.stream import MailStream
 from braid.models.account import Capabilities
 from braid.models.sync import MailboxRole
 from braid.providers import Provider
 
-# One message's FETCH items by name. The type of a value depends on the item.
-FetchItems = dict[bytes, Any]
-
 _RESPONSE_CACHE_SIZE = 1024
-_ECHOED_FIELD_LIST = re.compile(rb"\[HEADER\.FIELDS \([^)]*\)(?=\] \{\d+\}\Z)")
+_MAX_CACHED_RESPONSE_BYTES = 256
 
 
 @dataclass(frozen=True)
@@ -47,13 +44,17 @@ class ImapConnection:
         # Set by each mailbox listing.
         self.role_paths: dict[MailboxRole, str] | None = None
         # Every refresh repeats the LIST and STATUS responses of the unchanged mailboxes.
-        self.parse_response = lru_cache(_RESPONSE_CACHE_SIZE)(_parse_records)
+        self._parse_cached_records = lru_cache(_RESPONSE_CACHE_SIZE)(_parse_records)
         self._capabilities = {name.decode("ascii", "replace") for name in client.capabilities()}
         self.has_labels = self.has_capability("X-GM-EXT-1")
 
     def begin_operation(self) -> None:
         self.stream.begin_operation()
         self.has_responded = False
+
+    def end_operation(self) -> None:
+        self.client.discard_responses()
+        self.stream.end_operation()
 
     def close(self) -> None:
         self.stream.close()
@@ -68,6 +69,11 @@ class ImapConnection:
             has_priority=self.has_labels,
             has_server_search=True,
         )
+
+    def parse_response(self, records: list[ResponseRecord]) -> Any:
+        """Parses one LIST or STATUS response."""
+        is_short = isinstance(records[0], bytes) and len(records[0]) <= _MAX_CACHED_RESPONSE_BYTES
+        return self._parse_cached_records(tuple(records)) if is_short else _parse_records(records)
 
     def run_commands(self, *commands: str) -> None:
         """Runs `commands` in one round trip and raises for the first that the server refused."""
@@ -234,15 +240,4 @@ def _parse_records(records: Any) -> Any:
 
 
 def _parse_fetch_records(records: list[ResponseRecord], uids: set[int]) -> dict[int, FetchItems]:
-    # Any, because the parser's annotation omits the tuples that it accepts.
-    short_records: list[Any] = [_remove_field_list(record) for record in records]
-    messages = parse_fetch_response(short_records, normalise_times=False, skip_missing_uid=True)
-    return {uid: items for uid, items in messages.items() if uid in uids}
-
-
-def _remove_field_list(record: ResponseRecord) -> ResponseRecord:
-    """The parser's time is per byte, and the names that a response repeats are a quarter of it."""
-    if isinstance(record, bytes):
-        return record
-    line, literal = record
-    return _ECHOED_FIELD_LIST.sub(b"[HEADER.FIELDS", line), literal
+    return {uid: items for uid, items in parse_fetch_records(records).items() if uid in uids}

@@ -5,8 +5,9 @@ from functools import partial
 
 from braid.mail.errors import create_message_not_found_error
 from braid.mail.imap.body_structure import get_part_tree
-from braid.mail.imap.connection import FetchItems, ImapConnection
+from braid.mail.imap.connection import ImapConnection
 from braid.mail.imap.fetch_items import get_section
+from braid.mail.imap.fetch_parser import FetchItems
 from braid.mail.imap.uid_set import parse_uid
 from braid.mime.body import build_message_body
 from braid.mime.body_ref import decode_body_ref

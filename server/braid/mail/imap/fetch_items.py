@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime
 
-from braid.mail.imap.connection import FetchItems
+from braid.mail.imap.fetch_parser import FetchItems
 
 EPOCH = datetime.fromtimestamp(0, UTC)
 

@@ -8,6 +8,7 @@ from braid.mail.imap.client import decode_mailbox, quote_mailbox
 from braid.mail.imap.connection import ImapConnection, MailboxState
 from braid.mail.imap.errors import is_unexplained_refusal
 from braid.mail.imap.roles import INBOX, ListedMailbox, assign_roles
+from braid.models.base import MAX_MAILBOX_PATH_LENGTH
 from braid.models.sync import MailboxInfo, MailboxRole
 
 _LIST_COMMAND = 'LIST "" "*"'
@@ -107,13 +108,15 @@ def _run_list(connection: ImapConnection, *commands: str) -> list[ListedMailbox]
         if name:
             parent_path = _normalize_inbox(parent_path)
             mailboxes[path] = ListedMailbox(path, name, parent_path or None, attribute_names)
-    connection.role_paths = assign_roles(list(mailboxes.values()), connection.has_labels)
+    # The connection keeps these paths, and no request can name a longer one.
+    addressable = [item for item in mailboxes.values() if len(item.path) <= MAX_MAILBOX_PATH_LENGTH]
+    connection.role_paths = assign_roles(addressable, connection.has_labels)
     return list(mailboxes.values())
 
 
 def _pop_responses(connection: ImapConnection, name: str, field_count: int) -> list[Any]:
     responses = connection.client.pop_grouped_responses(name)
-    return [connection.parse_response(tuple(records))[:field_count] for records in responses]
+    return [connection.parse_response(records)[:field_count] for records in responses]
 
 
 def _decode_path(encoded_path: bytes | int) -> str:

@@ -4,8 +4,9 @@ from collections import defaultdict
 from collections.abc import Callable
 from dataclasses import replace
 
-from braid.mail.imap.connection import FetchItems, ImapConnection
+from braid.mail.imap.connection import ImapConnection
 from braid.mail.imap.fetch_items import get_section
+from braid.mail.imap.fetch_parser import FetchItems
 from braid.mime.header_text import parse_header_fields
 from braid.mime.message import parse_message_outline
 from braid.mime.raw_message import parse_part_headers

@@ -7,8 +7,9 @@ from imapclient import FLAGGED, SEEN
 from braid.errors import ErrorCode, GatewayError
 from braid.logos.authentication_results import get_trusted_dmarc_result
 from braid.mail.imap.body_structure import get_part_tree
-from braid.mail.imap.connection import FetchItems, ImapConnection
+from braid.mail.imap.connection import ImapConnection
 from braid.mail.imap.fetch_items import get_arrival_time, get_section, has_flag
+from braid.mail.imap.fetch_parser import FetchItems
 from braid.mail.imap.labels import get_label_paths
 from braid.mail.imap.mailboxes import get_role_paths
 from braid.mail.imap.part_details import add_part_details, fetch_part_details

@@ -9,9 +9,10 @@ from braid.errors import GatewayError
 from braid.mail.cursor import SyncCursor, hash_uids
 from braid.mail.errors import ConnectionFailedError
 from braid.mail.imap.arrival_order import search_candidates, select_and_search_candidates
-from braid.mail.imap.connection import FetchItems, ImapConnection, MailboxState
+from braid.mail.imap.connection import ImapConnection, MailboxState
 from braid.mail.imap.errors import translate_imap_errors
 from braid.mail.imap.fetch_items import has_flag
+from braid.mail.imap.fetch_parser import FetchItems
 from braid.mail.imap.mailboxes import list_mailboxes
 from braid.mail.imap.new_messages import MessagePage, fetch_message_page
 from braid.mail.imap.summaries import get_flag_items, read_flags

@@ -7,6 +7,7 @@ from contextlib import contextmanager
 from functools import partial
 from typing import TypeVar
 
+from braid.byte_budget import ByteBudget
 from braid.errors import ErrorCode, ErrorResponse, GatewayError
 from braid.mail.errors import ConnectionFailedError, create_message_not_found_error
 from braid.mail.opener import StreamOpener
@@ -36,10 +37,11 @@ class PopBackend:
         connector: GuardedConnector,
         tls_context: ssl.SSLContext,
         providers: ProviderTable,
+        response_budget: ByteBudget,
         *,
         timeout_seconds: float = 20,
     ) -> None:
-        self._opener = StreamOpener(connector, tls_context, timeout_seconds)
+        self._opener = StreamOpener(connector, tls_context, timeout_seconds, response_budget)
         self._providers = providers
         limits = PoolLimits(idle_seconds=IDLE_SECONDS, wait_seconds=timeout_seconds)
         self._pool = ConnectionPool(self._open_session, lambda account: 1, limits)

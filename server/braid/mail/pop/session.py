@@ -39,6 +39,9 @@ class PopSession:
         self.stream.begin_operation()
         self.has_responded = False
 
+    def end_operation(self) -> None:
+        self.stream.end_operation()
+
     def close(self) -> None:
         """Waits for QUIT, after which the server has released its lock on the mailbox."""
         if not self.stream.is_closed:
@@ -55,11 +58,13 @@ class PopSession:
             lines = self._client.uidl()[1]
         except poplib.error_proto as error:
             raise create_refusal_error(error, ErrorCode.OPERATION_UNSUPPORTED) from None
+        self.stream.retain_received_bytes()
         return {uidl.decode("ascii"): int(number) for number, uidl in map(_split_listing, lines)}
 
     @cached_property
     def message_sizes(self) -> dict[int, int]:
         lines = self._client.list()[1]
+        self.stream.retain_received_bytes()
         return {int(number): int(size) for number, size in map(_split_listing, lines)}
 
     @cached_property
