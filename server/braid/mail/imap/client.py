@@ -35,9 +35,6 @@ def decode_mailbox(name: bytes | int) -> str:
     # The parser returns an unquoted name that consists of digits as a number.
     if isinstance(name, int):
         return str(name)
-    if name.isascii() and b"&" not in name:
-        # Nothing is encoded, and IMAPClient's decoder is slow.
-        return name.decode("ascii")
     try:
         return str(decode_utf7(name))
     except UnicodeDecodeError:

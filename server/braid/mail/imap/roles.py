@@ -81,8 +81,8 @@ def assign_roles(mailboxes: Sequence[ListedMailbox], has_labels: bool) -> dict[M
     role_paths: dict[MailboxRole, str] = {"INBOX": INBOX}
     selectable_mailboxes = [mailbox for mailbox in mailboxes if mailbox.is_selectable]
 
-    def assign_role(role: MailboxRole, path: str) -> None:
-        if path not in role_paths.values():
+    def assign_role(role: MailboxRole, path: str | None) -> None:
+        if path is not None and path not in role_paths.values():
             role_paths.setdefault(role, path)
 
     for mailbox in selectable_mailboxes:
@@ -100,6 +100,5 @@ def assign_roles(mailboxes: Sequence[ListedMailbox], has_labels: bool) -> dict[M
         }
         for role, names in _ROLE_NAMES.items():
             for name in names.split("|"):
-                if name in paths_by_name:
-                    assign_role(role, paths_by_name[name])
+                assign_role(role, paths_by_name.get(name))
     return role_paths
