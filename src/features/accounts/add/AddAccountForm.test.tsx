@@ -57,6 +57,18 @@ it('opens the mail list after both logins succeed', async () => {
   expect(await screen.findByText('Mail list')).toBeOnTheScreen();
 });
 
+it('turns Priority on if the server supports it', async () => {
+  const { harness, enterEmail } = await renderForm(buildProvider());
+  const server = new FakeMailServer('gmail');
+  harness.gateway.servers.set('sam@example.test', server);
+  await enterEmail();
+
+  await signIn(server.password);
+
+  await screen.findByText('Mail list');
+  expect(await listAccounts(harness.context.db)).toMatchObject([{ priorityEnabled: true }]);
+});
+
 it('explains app passwords when the login is refused', async () => {
   const { enterEmail } = await renderForm(buildProvider());
   await enterEmail();

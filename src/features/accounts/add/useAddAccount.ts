@@ -104,7 +104,9 @@ export function useAddAccount(kind: AccountKind): AddAccountController {
     });
     if (!login) return;
     const identity = { displayName: values.displayName, email: values.email };
-    const account = { ...settings, ...identity, capabilities: login.capabilities, providerId };
+    const { capabilities } = login;
+    const priorityEnabled = capabilities.hasPriority;
+    const account = { ...settings, ...identity, capabilities, providerId, priorityEnabled };
     const { id } = await addAccount(context, account, login.credential);
     context.services.system.playHaptic('success');
     setAddedAccountId(id);
