@@ -33,7 +33,23 @@ test.describe('outbox', { tag: '@compose' }, () => {
     expect((await waitForMessage(recipient)).subject).toBe('From the train');
   });
 
-  test('a refused message stays in the Outbox until it is corrected', async ({
+  test('a refused message stays in the Outbox with the reason', async ({
+    page,
+    app,
+    user,
+    composer,
+  }) => {
+    await app.addAccount(user);
+    await composer.write({ to: 'nobody@braid.test' });
+
+    await composer.sendNow();
+
+    await expect(page.getByText('1 message didn’t send')).toBeVisible(DELIVERY_TIMEOUT);
+    await composer.getButton('Outbox').tap();
+    await expect(page.getByTestId('outbox-card')).toContainText('refused nobody@braid.test');
+  });
+
+  test('a refused message is sent once it is corrected', async ({
     page,
     app,
     user,
@@ -45,7 +61,6 @@ test.describe('outbox', { tag: '@compose' }, () => {
     await composer.sendNow();
     await expect(page.getByText('1 message didn’t send')).toBeVisible(DELIVERY_TIMEOUT);
     await composer.getButton('Outbox').tap();
-    await expect(page.getByTestId('outbox-card')).toContainText('refused nobody@braid.test');
 
     await composer.getButton('Edit').tap();
     await composer.getField('To').press('Backspace');

@@ -7,16 +7,16 @@ import type { Toast } from '../overlay/ToastView';
 
 export interface ChangeReporter {
   /** Runs `change`. If it throws, tells the user and resolves to false. */
-  run(change: () => Promise<boolean>): Promise<boolean>;
+  runAndReport(change: () => Promise<boolean>): Promise<boolean>;
   /** Shows `toast`, with an Undo button if `undoable` is given. */
-  announce(toast: Toast, undoable?: Undoable): void;
+  showResultToast(toast: Toast, undoable?: Undoable): void;
 }
 
 export function useChangeReporter(): ChangeReporter {
   const showToast = useToast();
 
   return useMemo(() => {
-    async function run(change: () => Promise<boolean>): Promise<boolean> {
+    async function runAndReport(change: () => Promise<boolean>): Promise<boolean> {
       try {
         return await change();
       } catch (error) {
@@ -26,14 +26,14 @@ export function useChangeReporter(): ChangeReporter {
       }
     }
 
-    function announce(toast: Toast, undoable?: Undoable): void {
+    function showResultToast(toast: Toast, undoable?: Undoable): void {
       const action = undoable && {
         label: 'Undo',
-        onPress: () => run(() => undoable.undo().then(() => true)),
+        onPress: () => runAndReport(() => undoable.undo().then(() => true)),
       };
       showToast({ ...toast, action });
     }
 
-    return { run, announce };
+    return { runAndReport, showResultToast };
   }, [showToast]);
 }

@@ -71,7 +71,7 @@ async function isInTrash(
 function createThreadCommands(
   context: MailContext,
   dialogs: Dialogs,
-  { run, announce }: ChangeReporter,
+  { runAndReport, showResultToast }: ChangeReporter,
   source: ThreadSource,
 ): ThreadCommands {
   function toTarget(items: ThreadListItem[]): ThreadTarget {
@@ -85,11 +85,11 @@ function createThreadCommands(
   ): Promise<boolean> {
     const undoable = (await change(toTarget(items))) ?? undefined;
     const suffix = items.length > 1 ? ` · ${formatQuantity(items.length, 'conversation')}` : '';
-    if (toast) announce({ ...toast, message: toast.message + suffix }, undoable);
+    if (toast) showResultToast({ ...toast, message: toast.message + suffix }, undoable);
     return true;
   }
 
-  async function archive(items: ThreadListItem[]): Promise<boolean> {
+  async function archiveItems(items: ThreadListItem[]): Promise<boolean> {
     for (const account of await listAccountsWithoutArchive(context, toTarget(items).threadIds)) {
       if (!(await promptForArchiveMailbox(context, dialogs, account.id))) return false;
     }
@@ -97,7 +97,7 @@ function createThreadCommands(
     return applyChange(items, toast, (target) => archiveThreads(context, target));
   }
 
-  async function remove(items: ThreadListItem[]): Promise<boolean> {
+  async function removeItems(items: ThreadListItem[]): Promise<boolean> {
     const icon = { icon: Trash2, iconTint: actionTints.delete };
     if (!(await isInTrash(context, items, source))) {
       return applyChange(items, { message: 'Moved to Trash', ...icon }, (target) =>
@@ -118,7 +118,7 @@ function createThreadCommands(
     );
   }
 
-  async function label(items: ThreadListItem[]): Promise<boolean> {
+  async function labelItems(items: ThreadListItem[]): Promise<boolean> {
     const option = await promptForLabel(context, dialogs, items);
     if (option === null) return false;
     const { name, mailboxId, isChecked } = option;
@@ -130,7 +130,7 @@ function createThreadCommands(
     );
   }
 
-  async function move(items: ThreadListItem[]): Promise<boolean> {
+  async function moveItems(items: ThreadListItem[]): Promise<boolean> {
     const option = await promptForDestination(context, dialogs, items);
     if (option === null) return false;
     const { name, mailboxId } = option;
@@ -142,14 +142,14 @@ function createThreadCommands(
   }
 
   function runChange(...parameters: Parameters<typeof applyChange>): Promise<boolean> {
-    return run(() => applyChange(...parameters));
+    return runAndReport(() => applyChange(...parameters));
   }
 
   return {
-    remove: (items) => run(() => remove(items)),
-    label: (items) => run(() => label(items)),
-    move: (items) => run(() => move(items)),
-    archive: (items) => run(() => archive(items)),
+    remove: (items) => runAndReport(() => removeItems(items)),
+    label: (items) => runAndReport(() => labelItems(items)),
+    move: (items) => runAndReport(() => moveItems(items)),
+    archive: (items) => runAndReport(() => archiveItems(items)),
     moveToInbox: (items) =>
       runChange(items, { message: 'Moved to Inbox', icon: Inbox }, (target) =>
         moveThreadsToInbox(context, target),

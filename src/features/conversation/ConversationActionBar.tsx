@@ -59,7 +59,7 @@ export function ConversationActionBar({
           style={styles.editButton}
         />
       ) : (
-        <ReplyButton canReplyAll={canReplyAll} onReply={actions.compose} />
+        <ReplyButton canReplyAll={canReplyAll} onReply={actions.openComposer} />
       )}
     </View>
   );

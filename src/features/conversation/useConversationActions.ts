@@ -37,7 +37,7 @@ interface ConversationAction {
 export interface ConversationActions {
   barActions: ConversationAction[];
   openMenu(): void;
-  compose(mode: 'reply' | 'replyAll' | 'forward'): void;
+  openComposer(mode: 'reply' | 'replyAll' | 'forward'): void;
   editDraft(): void;
 }
 
@@ -61,7 +61,7 @@ export function useConversationActions(
     ({ id, role }) => thread.mailboxIds.includes(id) && (role === 'INBOX' || role === 'FOLDER'),
   );
 
-  function compose(mode: 'reply' | 'replyAll' | 'forward'): void {
+  function openComposer(mode: 'reply' | 'replyAll' | 'forward'): void {
     router.navigate({ pathname: '/compose', params: { mode, messageId: message.id } });
   }
 
@@ -90,7 +90,7 @@ export function useConversationActions(
     : buildLeavingAction('Move to Inbox', Inbox, commands.moveToInbox);
   const remove = buildLeavingAction('Delete', Trash2, commands.remove);
   const label = { label: 'Label', icon: Tag, run: () => void commands.label(items) };
-  const forward = { label: 'Forward', icon: Forward, run: () => compose('forward') };
+  const forward = { label: 'Forward', icon: Forward, run: () => openComposer('forward') };
   const star = {
     label: thread.isStarred ? 'Unstar' : 'Star',
     icon: Star,
@@ -121,7 +121,7 @@ export function useConversationActions(
   return {
     barActions: hasFullBar ? [archive, remove, label, star, forward] : [archive, remove, star],
     openMenu,
-    compose,
+    openComposer,
     editDraft,
   };
 }

@@ -65,7 +65,7 @@ export function ThreadListView({
     [selectedIds],
   );
 
-  function refresh(): void {
+  function handleRefresh(): void {
     setIsRefreshing(true);
     runInBackground(mailList.refresh().finally(() => setIsRefreshing(false)));
   }
@@ -76,7 +76,11 @@ export function ThreadListView({
   }
 
   const refreshControl = (
-    <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.textTertiary} />
+    <RefreshControl
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
+      tintColor={colors.textTertiary}
+    />
   );
 
   if (list.rows.length === 0) {

@@ -18,12 +18,12 @@ export function useMarkAllRead(
 ): () => Promise<boolean> {
   const context = useMailContext();
   const dialogs = useDialogs();
-  const { run, announce } = useChangeReporter();
+  const { runAndReport, showResultToast } = useChangeReporter();
 
   async function markListRead(): Promise<boolean> {
     const threadCount = await countUnreadThreads(context, selector);
     if (threadCount === 0) {
-      announce({ message: 'Nothing unread here', icon: CheckCheck });
+      showResultToast({ message: 'Nothing unread here', icon: CheckCheck });
       return true;
     }
     if (threadCount > MARK_ALL_CONFIRMATION_THRESHOLD) {
@@ -36,12 +36,12 @@ export function useMarkAllRead(
     }
     const undoable = await markAllRead(context, selector);
     context.services.system.playHaptic('success');
-    announce(
+    showResultToast(
       { message: `Marked ${threadCount.toLocaleString()} as read`, icon: CheckCheck },
       undoable,
     );
     return true;
   }
 
-  return () => run(markListRead);
+  return () => runAndReport(markListRead);
 }

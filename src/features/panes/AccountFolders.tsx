@@ -88,7 +88,11 @@ export function AccountFolders({
           onSelect={selectMailbox}
         />
       ))}
-      <PaneRow title={`New ${noun}`} icon={Plus} onPress={() => reporter.run(addMailbox)} />
+      <PaneRow
+        title={`New ${noun}`}
+        icon={Plus}
+        onPress={() => reporter.runAndReport(addMailbox)}
+      />
     </>
   );
 }

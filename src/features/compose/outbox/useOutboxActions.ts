@@ -24,7 +24,7 @@ export function useOutboxActions(draft: DraftSummary): OutboxActions {
   const dialogs = useDialogs();
   const showToast = useToast();
 
-  async function resend(): Promise<void> {
+  async function confirmAndResend(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: 'Send it again?',
       message: 'If the first one arrived, they’ll get it twice.',
@@ -33,7 +33,7 @@ export function useOutboxActions(draft: DraftSummary): OutboxActions {
     if (isConfirmed) await resendDraft(context, draft);
   }
 
-  async function edit(): Promise<void> {
+  async function confirmAndEdit(): Promise<void> {
     const isConfirmed =
       draft.unconfirmedSince === null ||
       (await dialogs.confirm({
@@ -49,7 +49,7 @@ export function useOutboxActions(draft: DraftSummary): OutboxActions {
     }
   }
 
-  async function discard(): Promise<void> {
+  async function confirmAndDiscard(): Promise<void> {
     const isConfirmed = await dialogs.confirm({
       title: 'Delete this message?',
       message: 'You can’t undo this.',
@@ -70,9 +70,9 @@ export function useOutboxActions(draft: DraftSummary): OutboxActions {
 
   return {
     retry: createHandler(() => retryDraft(context, draft.id)),
-    resend: createHandler(resend),
+    resend: createHandler(confirmAndResend),
     markSent: createHandler(() => markDraftSent(context, draft.id)),
-    edit: createHandler(edit),
-    discard: createHandler(discard),
+    edit: createHandler(confirmAndEdit),
+    discard: createHandler(confirmAndDiscard),
   };
 }

@@ -36,7 +36,7 @@ export function ZoomableImage({
   const offsetY = useSharedValue(0);
 
   /** Springs to `targetScale` and the nearest offsets that leave no gap at an edge. */
-  function settle(targetScale: number, x: number, y: number): void {
+  function animateTransform(targetScale: number, x: number, y: number): void {
     'worklet';
     const maxX = center.get().x * (targetScale - 1);
     const maxY = center.get().y * (targetScale - 1);
@@ -53,7 +53,7 @@ export function ZoomableImage({
       offsetX.set(offsetX.get() * factor + (focalX - center.get().x) * (1 - factor));
       offsetY.set(offsetY.get() * factor + (focalY - center.get().y) * (1 - factor));
     })
-    .onEnd(() => settle(scale.get(), offsetX.get(), offsetY.get()));
+    .onEnd(() => animateTransform(scale.get(), offsetX.get(), offsetY.get()));
 
   const pan = Gesture.Pan()
     .averageTouches(true)
@@ -63,7 +63,7 @@ export function ZoomableImage({
     })
     .onEnd(() => {
       if (scale.get() === 1 && offsetY.get() > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
-      else settle(scale.get(), offsetX.get(), offsetY.get());
+      else animateTransform(scale.get(), offsetX.get(), offsetY.get());
     });
 
   const doubleTap = Gesture.Tap()
@@ -71,7 +71,7 @@ export function ZoomableImage({
     .onEnd(({ x, y }) => {
       const targetScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
       const shift = 1 - targetScale;
-      settle(targetScale, (x - center.get().x) * shift, (y - center.get().y) * shift);
+      animateTransform(targetScale, (x - center.get().x) * shift, (y - center.get().y) * shift);
     });
 
   const imageStyle = useAnimatedStyle(() => ({
