@@ -1,20 +1,12 @@
-import { listPendingActions } from '@/db/pendingActions';
 import { getThreadDetail } from '@/db/threads';
-import type { MailView } from '@/lib/mailTypes';
-import { daysAgo } from '@/testing/builders';
-import type { ServerKind } from '@/testing/FakeMailServer';
-import { createTestHarness, selectUnified } from '@/testing/harness';
+import { selectUnified } from '@/testing/harness';
 
-import { updateAccount } from '../accounts';
 import { syncAccount } from '../syncAccount';
-import { syncMailboxes } from '../syncMailboxes';
-import { createMailbox } from './createMailbox';
+import { setUpThread } from './testing/setUpThread';
 import {
   archiveThreads,
   deleteMessagesPermanently,
   deleteThreadsPermanently,
-  listAccountsWithoutArchive,
-  MissingMailboxError,
   moveThreadsByName,
   moveThreadsToInbox,
   setThreadsLabelByName,
@@ -24,28 +16,9 @@ import {
   trashThreads,
 } from './threadActions';
 
-/** A thread of a received message, the user's reply, and a received answer. */
-async function setUp(kind: ServerKind = 'imap') {
-  const harness = createTestHarness();
-  const { account, server } = await harness.addAccount({ kind });
-  server.addMailbox('Work');
-  const first = server.addMessage('INBOX', {
-    subject: 'Lunch',
-    messageIdHeader: 'lunch@x.test',
-    date: daysAgo(3),
-  });
-  const reply = { inReplyTo: 'lunch@x.test' };
-  server.addMessage('Sent', { ...reply, subject: 'Mine', date: daysAgo(2), seen: true });
-  const answer = server.addMessage('INBOX', { ...reply, subject: 'Answer', date: daysAgo(1) });
-  await harness.sync();
-  const { threadIds } = await harness.getRow('Lunch');
-  const getTarget = (view: MailView = 'inbox') => ({ threadIds, source: selectUnified(view) });
-  return { harness, context: harness.context, account, server, first, answer, getTarget };
-}
-
 describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   it('marks every message as read', async () => {
-    const { harness, context, first, answer, getTarget } = await setUp(kind);
+    const { harness, context, first, answer, getTarget } = await setUpThread(kind);
 
     await setThreadsSeen(context, getTarget(), true);
     await harness.sync();
@@ -54,7 +27,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('marks only the newest received message as unread', async () => {
-    const { harness, context, first, answer, getTarget } = await setUp(kind);
+    const { harness, context, first, answer, getTarget } = await setUpThread(kind);
     await setThreadsSeen(context, getTarget(), true);
 
     await setThreadsSeen(context, getTarget(), false);
@@ -64,7 +37,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('lists a starred thread in Starred after it is archived', async () => {
-    const { harness, context, getTarget } = await setUp(kind);
+    const { harness, context, getTarget } = await setUpThread(kind);
 
     await setThreadsStarred(context, getTarget(), true);
     await archiveThreads(context, getTarget());
@@ -73,7 +46,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('archives out of the Inbox and leaves the Sent copy', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
 
     await archiveThreads(context, getTarget());
     await harness.sync();
@@ -84,7 +57,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('archives only the named messages', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
     const detail = await getThreadDetail(context.db, getTarget().threadIds[0] ?? '');
     const messageIds = detail?.messages.slice(0, 1).map((message) => message.id);
 
@@ -97,7 +70,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   it.each(['inbox', 'starred'] as const)(
     'deletes from %s and leaves the Sent copy',
     async (view) => {
-      const { harness, context, server, getTarget } = await setUp(kind);
+      const { harness, context, server, getTarget } = await setUpThread(kind);
 
       await trashThreads(context, getTarget(view));
       await harness.sync();
@@ -108,7 +81,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   );
 
   it('deletes the Sent copy from Sent', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
 
     await trashThreads(context, getTarget('sent'));
     await harness.sync();
@@ -117,7 +90,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('deletes permanently only what is in Trash', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
     await trashThreads(context, getTarget());
 
     await deleteThreadsPermanently(context, getTarget('trash'));
@@ -128,7 +101,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('deletes a draft from every mailbox', async () => {
-    const { harness, context, account, server } = await setUp(kind);
+    const { harness, context, account, server } = await setUpThread(kind);
     const draft = server.addMessage('Drafts', { subject: 'Draft' });
     await harness.sync();
     const { latestMessageId } = await harness.getRow('Draft', 'drafts');
@@ -142,7 +115,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('returns a thread from Spam to the Inbox', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
     await setThreadsSpam(context, getTarget(), true);
     await harness.sync();
 
@@ -153,7 +126,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('returns an archived thread to the Inbox without the Sent copy', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
     await archiveThreads(context, getTarget());
     await harness.sync();
 
@@ -164,7 +137,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('stores a labelled message once and shows the label on its row', async () => {
-    const { harness, context, account, getTarget } = await setUp(kind);
+    const { harness, context, account, getTarget } = await setUpThread(kind);
     const work = await harness.getMailbox(account.id, 'Work');
 
     await setThreadsLabelByName(context, getTarget(), 'work', true);
@@ -177,7 +150,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('removes a label and keeps the mail', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
     await setThreadsLabelByName(context, getTarget(), 'Work', true);
     await harness.sync();
 
@@ -189,7 +162,7 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 
   it('moves a thread into a folder that was created offline', async () => {
-    const { harness, context, server, getTarget } = await setUp(kind);
+    const { harness, context, server, getTarget } = await setUpThread(kind);
     harness.isOnline.setValue(false);
     await moveThreadsByName(context, getTarget(), '  Trips ');
 
@@ -201,157 +174,8 @@ describe.each(['imap', 'gmail'] as const)('on a %s account', (kind) => {
   });
 });
 
-describe('on plain IMAP', () => {
-  async function setUpWithoutArchive() {
-    const fixture = await setUp();
-    fixture.server.mailboxes.delete('Archive');
-    await fixture.harness.sync();
-    return fixture;
-  }
-
-  it('names the account that has no Archive', async () => {
-    const { context, account, getTarget } = await setUpWithoutArchive();
-
-    const accounts = await listAccountsWithoutArchive(context, getTarget().threadIds);
-
-    expect(accounts).toMatchObject([{ id: account.id }]);
-  });
-
-  it('changes nothing when there is no Archive', async () => {
-    const { context, getTarget } = await setUpWithoutArchive();
-
-    await expect(archiveThreads(context, getTarget())).rejects.toThrow(MissingMailboxError);
-
-    expect(await listPendingActions(context.db)).toEqual([]);
-  });
-
-  it('archives into the folder that the user picked', async () => {
-    const { harness, context, account, server, getTarget } = await setUpWithoutArchive();
-    const work = await harness.getMailbox(account.id, 'Work');
-    await updateAccount(context, account.id, { archiveMailboxId: work.id });
-    await harness.sync();
-
-    await archiveThreads(context, getTarget());
-    await harness.sync();
-
-    expect(server.listSubjects('Work')).toEqual(['Lunch', 'Answer']);
-  });
-
-  it('archives into the Archive that the user created', async () => {
-    const { harness, context, account, server, getTarget } = await setUpWithoutArchive();
-    await createMailbox(context, account.id, 'Archive', 'ARCHIVE');
-
-    await archiveThreads(context, getTarget());
-    await harness.sync();
-
-    expect(server.listSubjects('Archive')).toEqual(['Lunch', 'Answer']);
-    expect(await harness.listSubjects('archive')).toEqual(['Lunch']);
-  });
-
-  it('creates Trash when the server has none', async () => {
-    const { harness, context, server, getTarget } = await setUp();
-    server.mailboxes.delete('Trash');
-    await harness.sync();
-
-    await trashThreads(context, getTarget());
-    await harness.sync();
-
-    expect(server.listSubjects('Trash')).toEqual(['Lunch', 'Answer']);
-  });
-
-  it("archives a message when the removed label's folder holds its only copy", async () => {
-    const { harness, context, server, getTarget } = await setUp();
-    await moveThreadsByName(context, getTarget(), 'Work');
-
-    await setThreadsLabelByName(context, getTarget(), 'Work', false);
-    await harness.sync();
-
-    expect(server.listSubjects('Archive')).toEqual(['Lunch', 'Answer']);
-  });
-
-  it("keeps a label's copy when another client has removed the other one", async () => {
-    const { harness, context, server, first, getTarget } = await setUp();
-    await setThreadsLabelByName(context, getTarget(), 'Work', true);
-    await harness.sync();
-    server.removeMessage('INBOX', first);
-
-    await setThreadsLabelByName(context, getTarget(), 'Work', false);
-    await harness.sync();
-
-    expect(server.listSubjects('Work')).toEqual(['Lunch']);
-  });
-});
-
-describe('with labels', () => {
-  it('restores the labels when a delete is undone', async () => {
-    const { harness, context, server, first, getTarget } = await setUp('gmail');
-    server.copyMessage(first, 'Work');
-    await harness.sync();
-    const action = await trashThreads(context, getTarget());
-    await harness.sync();
-
-    await action.undo();
-    await harness.sync();
-
-    expect(server.listSubjects('Work')).toEqual(['Lunch']);
-    expect(server.listSubjects('INBOX')).toEqual(['Lunch', 'Answer']);
-  });
-
-  describe('after another client deleted and restored a message, which replaces its UIDs', () => {
-    async function setUpStaleUid() {
-      const fixture = await setUp('gmail');
-      const { harness, context, account, server, answer } = fixture;
-      const allMail = await harness.getMailbox(account.id, 'All Mail');
-      await syncAccount(context, account.id, { mailboxIds: [allMail.id] });
-      server.moveMessage(answer, 'INBOX', 'Trash');
-      server.moveMessage(answer, 'Trash', 'INBOX');
-      await syncMailboxes(context, account.id, { selectMailbox: ({ role }) => role === 'INBOX' });
-      return fixture;
-    }
-
-    it('stars it', async () => {
-      const { harness, context, answer, getTarget } = await setUpStaleUid();
-
-      await setThreadsStarred(context, getTarget(), true);
-      await harness.sync();
-
-      expect(answer.flagged).toBe(true);
-    });
-
-    it.each([
-      ['archives', archiveThreads],
-      ['deletes', trashThreads],
-    ])('%s it', async (_, performAction) => {
-      const { harness, context, server, getTarget } = await setUpStaleUid();
-
-      await performAction(context, getTarget());
-      await harness.sync();
-
-      expect(server.listSubjects('INBOX')).toEqual([]);
-    });
-  });
-
-  it('archives into a label when All Mail is hidden', async () => {
-    const { harness, context, server, getTarget } = await setUp('gmail');
-    server.mailboxes.delete('All Mail');
-    await harness.sync();
-
-    await archiveThreads(context, getTarget());
-    await harness.sync();
-
-    expect(server.listSubjects('Archived')).toEqual(['Lunch', 'Answer']);
-    expect(server.listSubjects('INBOX')).toEqual([]);
-  });
-
-  it('keeps a thread that is in the Inbox out of Archive', async () => {
-    const { harness } = await setUp('gmail');
-
-    expect(await harness.listSubjects('archive')).toEqual([]);
-  });
-});
-
 it('resolves a selection that spans accounts for each account', async () => {
-  const { harness, context, server } = await setUp();
+  const { harness, context, server } = await setUpThread();
   const gmail = await harness.addAccount({ kind: 'gmail' });
   const pop = await harness.addAccount({ kind: 'pop' });
   gmail.server.addMessage('INBOX', { subject: 'Labelled' });

@@ -1,30 +1,14 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
-import { REQUEST_TIMEOUT_MS } from '@/api/client';
-import { ComposeHarness, MAYA } from '@/testing/ComposeHarness';
+import { MAYA } from '@/testing/ComposeHarness';
 
-import {
-  markDraftSent,
-  queueDraft,
-  resendDraft,
-  retryDraft,
-  UNDO_SEND_WINDOW_MS,
-  withdrawDraft,
-} from './outboxCommands';
-import { MAX_SEND_ATTEMPTS, SAFE_RETRY_PERIOD_MS } from './submitDraft';
-
-const SEND_ROUTE = 'POST /mail/send';
-
-async function setUp() {
-  const harness = new ComposeHarness();
-  const { server } = await harness.addAccount();
-  await harness.sync();
-  return { harness, server, draft: await harness.writeDraft() };
-}
+import { queueDraft, retryDraft, UNDO_SEND_WINDOW_MS, withdrawDraft } from './outboxCommands';
+import { MAX_SEND_ATTEMPTS } from './submitDraft';
+import { SEND_ROUTE, setUpDraft } from './testing/setUpDraft';
 
 describe('the undo window', () => {
   it('sends nothing before it ends', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
 
     await queueDraft(harness.context, draft.id);
     await harness.clock.advance(UNDO_SEND_WINDOW_MS - 1);
@@ -33,7 +17,7 @@ describe('the undo window', () => {
   });
 
   it('sends when it ends', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
 
     await harness.sendDraft(draft);
 
@@ -41,7 +25,7 @@ describe('the undo window', () => {
   });
 
   it('ends when the user leaves the app', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     await queueDraft(harness.context, draft.id);
 
     harness.isForeground.setValue(false);
@@ -51,7 +35,7 @@ describe('the undo window', () => {
   });
 
   it('is skipped if the user has already left the app', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     harness.isForeground.setValue(false);
     await harness.clock.advance(0);
 
@@ -62,7 +46,7 @@ describe('the undo window', () => {
   });
 
   it('cannot withdraw a message whose response was lost', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     harness.gateway.failNext(SEND_ROUTE, 'lostResponse');
     await harness.sendDraft(draft);
 
@@ -70,7 +54,7 @@ describe('the undo window', () => {
   });
 
   it('never sends a withdrawn message', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     await queueDraft(harness.context, draft.id);
 
     await withdrawDraft(harness.context, draft);
@@ -80,7 +64,7 @@ describe('the undo window', () => {
   });
 
   it('cannot withdraw a message whose request has started', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     harness.gateway.holdNextResponse(SEND_ROUTE);
     await harness.sendDraft(draft);
 
@@ -90,7 +74,7 @@ describe('the undo window', () => {
 
 describe('without a connection', () => {
   it('stays queued and makes no attempt', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     harness.isOnline.setValue(false);
 
     await harness.sendDraft(draft);
@@ -99,7 +83,7 @@ describe('without a connection', () => {
   });
 
   it('sends when the connection returns, also after a restart', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     harness.isOnline.setValue(false);
     await harness.sendDraft(draft);
     harness.launch();
@@ -111,7 +95,7 @@ describe('without a connection', () => {
   });
 
   it('outlasts a gateway outage', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     for (let count = 0; count <= MAX_SEND_ATTEMPTS; count++) {
       harness.gateway.failNext(SEND_ROUTE, 'service_unavailable');
     }
@@ -123,7 +107,7 @@ describe('without a connection', () => {
   });
 
   it('fails once the mail server has been unreachable for every attempt', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     for (let count = 0; count < MAX_SEND_ATTEMPTS; count++) {
       harness.gateway.failNext(SEND_ROUTE, 'host_unreachable');
     }
@@ -137,7 +121,7 @@ describe('without a connection', () => {
   });
 
   it("does not let one account's stalled send delay another's", async () => {
-    const { harness, server, draft } = await setUp();
+    const { harness, server, draft } = await setUpDraft();
     const { account } = await harness.addAccount();
     await harness.sync();
     server.failure = 'hang';
@@ -151,7 +135,7 @@ describe('without a connection', () => {
 
 describe('a refused message', () => {
   it('stays in the outbox with the reason and is not retried', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     harness.gateway.failNext(SEND_ROUTE, 'message_refused');
 
     await harness.sendDraft(draft);
@@ -163,7 +147,7 @@ describe('a refused message', () => {
   });
 
   it('is sent on Retry', async () => {
-    const { harness, draft } = await setUp();
+    const { harness, draft } = await setUpDraft();
     harness.gateway.failNext(SEND_ROUTE, 'message_refused');
     await harness.sendDraft(draft);
 
@@ -174,7 +158,7 @@ describe('a refused message', () => {
   });
 
   it('is not sent without an attachment whose file is gone', async () => {
-    const { harness } = await setUp();
+    const { harness } = await setUpDraft();
     const attachment = {
       id: 'a',
       filename: 'a.jpg',
@@ -188,140 +172,5 @@ describe('a refused message', () => {
     await harness.sendDraft(await harness.writeDraft({ attachments: [attachment] }));
 
     expect(harness.deliveries).toEqual([]);
-  });
-});
-
-describe('a lost response', () => {
-  it('is retried without delivering twice', async () => {
-    const { harness, server, draft } = await setUp();
-    harness.gateway.failNext(SEND_ROUTE, 'lostResponse');
-
-    await harness.sendDraft(draft);
-    await harness.clock.advance(millisecondsInHour);
-
-    expect(harness.gateway.listRequests(SEND_ROUTE)).toHaveLength(2);
-    expect(harness.deliveries).toHaveLength(1);
-    expect(server.listSubjects('Sent')).toEqual(['Plan']);
-  });
-
-  it('times out and is retried with the same request', async () => {
-    const { harness, draft } = await setUp();
-    harness.gateway.holdNextResponse(SEND_ROUTE);
-
-    await harness.sendDraft(draft);
-    await harness.clock.advance(2 * REQUEST_TIMEOUT_MS);
-
-    const [first, second] = harness.gateway.listRequests(SEND_ROUTE);
-    expect(second?.body).toEqual(first?.body);
-  });
-
-  it('does not deliver twice when the app is killed during the request', async () => {
-    const { harness, draft } = await setUp();
-    harness.gateway.holdNextResponse(SEND_ROUTE);
-    await harness.sendDraft(draft);
-
-    harness.launch();
-    await harness.clock.advance(0);
-
-    expect(harness.deliveries).toHaveLength(1);
-    expect(await harness.listDrafts()).toEqual([]);
-  });
-
-  it("is not retried once the gateway's record may have expired", async () => {
-    const { harness, draft } = await setUp();
-    harness.gateway.failNext(SEND_ROUTE, 'lostResponse');
-    await harness.sendDraft(draft);
-    harness.isOnline.setValue(false);
-    await harness.clock.advance(SAFE_RETRY_PERIOD_MS + 1);
-
-    harness.isOnline.setValue(true);
-    await harness.clock.advance(0);
-
-    expect(harness.gateway.listRequests(SEND_ROUTE)).toHaveLength(1);
-    expect(await harness.listDrafts()).toMatchObject([{ error: { code: 'send_outcome_unknown' } }]);
-  });
-
-  it('is still remembered after a later attempt fails definitely', async () => {
-    const { harness, draft } = await setUp();
-    harness.gateway.failNext(SEND_ROUTE, 'lostResponse');
-    harness.gateway.failNext(SEND_ROUTE, 'auth_failed');
-
-    await harness.sendDraft(draft);
-    await harness.clock.advance(millisecondsInHour);
-
-    expect(await harness.listDrafts()).toMatchObject([
-      { state: 'FAILED', unconfirmedSince: expect.any(Number) },
-    ]);
-  });
-});
-
-describe('an unknown outcome', () => {
-  async function setUpUnknownOutcome() {
-    const { harness, server, draft } = await setUp();
-    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
-    await harness.sendDraft(draft);
-    return { harness, server, draft };
-  }
-
-  it('is never retried without the user', async () => {
-    const { harness } = await setUpUnknownOutcome();
-
-    harness.launch();
-    await harness.clock.advance(millisecondsInHour);
-
-    expect(harness.gateway.listRequests(SEND_ROUTE)).toHaveLength(1);
-  });
-
-  async function sendAgain(harness: ComposeHarness) {
-    await resendDraft(harness.context, (await harness.listDrafts())[0]!);
-    await harness.clock.advance(0);
-  }
-
-  it('is sent under a new key when the user asks and the outcome is still unknown', async () => {
-    const { harness } = await setUpUnknownOutcome();
-    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
-
-    await sendAgain(harness);
-
-    const [first, , third] = harness.gateway
-      .listRequests(SEND_ROUTE)
-      .map(({ body }) => body as { idempotencyKey: string });
-    expect(third).toEqual({
-      ...first,
-      idempotencyKey: expect.not.stringContaining(first!.idempotencyKey),
-    });
-  });
-
-  it('asks again if the outcome of the new key is also unknown', async () => {
-    const { harness } = await setUpUnknownOutcome();
-    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
-    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
-
-    await sendAgain(harness);
-
-    expect(await harness.listDrafts()).toMatchObject([{ state: 'FAILED' }]);
-  });
-
-  it('is not delivered twice by Send again if the first send has finished since', async () => {
-    const { harness, draft } = await setUp();
-    harness.gateway.failNext(SEND_ROUTE, 'lostResponse');
-    harness.gateway.failNext(SEND_ROUTE, 'send_outcome_unknown');
-    await harness.sendDraft(draft);
-    await harness.clock.advance(millisecondsInHour);
-
-    await sendAgain(harness);
-
-    expect(harness.deliveries).toHaveLength(1);
-    expect(await harness.listDrafts()).toEqual([]);
-  });
-
-  it('only gets its Sent copy when the user says that it arrived', async () => {
-    const { harness, server, draft } = await setUpUnknownOutcome();
-
-    await markDraftSent(harness.context, draft.id);
-    await harness.clock.advance(0);
-
-    expect(harness.deliveries).toEqual([]);
-    expect(server.listSubjects('Sent')).toEqual(['Plan']);
   });
 });
