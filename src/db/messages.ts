@@ -64,13 +64,19 @@ export async function listStableIds(db: Queryable, messageIds: string[]): Promis
   return rows.flatMap((row) => row.stableId ?? []);
 }
 
-/** Counts those of `messageIds` that a mailbox shows and whose body is not downloaded. */
-export function countMessagesWithoutBody(db: Queryable, messageIds: string[]): Promise<number> {
+/** Returns those of `messageIds` that a mailbox shows and whose body is not downloaded. */
+export async function listMessageIdsWithoutBody(
+  db: Queryable,
+  messageIds: string[],
+): Promise<string[]> {
   const body = db.select().from(messageBodies).where(eq(messageBodies.messageId, messages.id));
-  return db.$count(
-    messages,
-    and(inList(messages.id, messageIds), sql`${messages.mailboxIds} != '[]'`, notExists(body)),
-  );
+  const rows = await db
+    .select({ id: messages.id })
+    .from(messages)
+    .where(
+      and(inList(messages.id, messageIds), sql`${messages.mailboxIds} != '[]'`, notExists(body)),
+    );
+  return rows.map((row) => row.id);
 }
 
 /** Overwrites a local Sent copy with the server's, and keeps its id, thread and body. */

@@ -85,7 +85,10 @@ export async function deletePendingAction(db: Queryable, actionId: number): Prom
 }
 
 /** Removes each link, and deletes the actions that are left without a message. */
-export async function unlinkMessages(db: Queryable, links: LinkedAction[]): Promise<void> {
+export async function unlinkMessages(
+  db: Queryable,
+  links: Pick<LinkedAction, 'actionId' | 'messageId'>[],
+): Promise<void> {
   for (const [actionId, group] of groupBy(links, (link) => link.actionId)) {
     const isOfAction = eq(pendingActionMessages.actionId, actionId);
     const messageIds = group.map((link) => link.messageId);

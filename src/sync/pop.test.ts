@@ -122,6 +122,39 @@ describe('with Delete from server', () => {
     expect(server.listSubjects('INBOX')).toEqual(['Lunch']);
   });
 
+  describe('for two messages of which one is not downloaded', () => {
+    async function trashBothMessages() {
+      const { harness, context, server, target, storeBody } = await setUp({
+        deleteFromServer: true,
+      });
+      server.addMessage('INBOX', { subject: 'Dinner' });
+      await harness.sync();
+      const dinner = await harness.getRow('Dinner');
+      await context.db
+        .insert(messageBodies)
+        .values({ messageId: dinner.latestMessageId, hasRemoteContent: false });
+      const threadIds = [...target.threadIds, ...dinner.threadIds];
+      await trashThreads(context, { ...target, threadIds });
+      await harness.sync();
+      return { harness, server, storeBody };
+    }
+
+    it('deletes the downloaded message at once', async () => {
+      const { server } = await trashBothMessages();
+
+      expect(server.listSubjects('INBOX')).toEqual(['Lunch']);
+    });
+
+    it('deletes the other message after its download', async () => {
+      const { harness, server, storeBody } = await trashBothMessages();
+
+      await storeBody();
+      await harness.sync();
+
+      expect(server.listSubjects('INBOX')).toEqual([]);
+    });
+  });
+
   it('does not wait for a message that the user removed from Trash', async () => {
     const { harness, context, server, target } = await setUp({ deleteFromServer: true });
     await trashThreads(context, target);

@@ -2,13 +2,13 @@ import { GatewayError, requiresSignIn, type GatewayErrorCode } from '@/api/error
 import { findAccount } from '@/db/accounts';
 import { listLocationsByMessage } from '@/db/locations';
 import { loadAccountMailboxes } from '@/db/mailboxes';
-import { countMessagesWithoutBody } from '@/db/messages';
 import {
   deletePendingAction,
   findPendingAction,
   listActionMessageIds,
   listPendingActions,
   setPendingActionFields,
+  unlinkMessages,
 } from '@/db/pendingActions';
 import { refreshMessages } from '@/db/refreshMessages';
 import type { PendingAction } from '@/db/schema/pendingActions';
@@ -17,6 +17,7 @@ import { isMessageChange } from '@/lib/pendingActionTypes';
 import { recordAccountError } from '../accountStatus';
 import type { MailContext } from '../context';
 import { syncMailboxes } from '../syncMailboxes';
+import { partitionActionMessages } from './blockedMessages';
 import { dispatchMessageChange, prepareMessageChange } from './dispatchMessageChange';
 import { dispatchServerOnlyChange } from './dispatchServerOnlyChange';
 import { emitQueueChange } from './performAction';
@@ -44,26 +45,24 @@ export async function findNextAction(
   if (!services.isOnline.getValue()) return undefined;
 
   for (const action of await listPendingActions(db, accountId)) {
-    if (action.payload.kind !== 'DELETE_FROM_POP_SERVER') return action;
-    // A deleted message stays readable in Trash, so its download comes first.
-    const messageIds = await listActionMessageIds(db, action.id);
-    if ((await countMessagesWithoutBody(db, messageIds)) === 0) return action;
+    const { readyIds, hasBlockedMessages } = await partitionActionMessages(db, action);
+    if (readyIds.length > 0 || !hasBlockedMessages) return action;
   }
   return undefined;
 }
 
-/** Sends the action and stores the result. Runs under the account's lock. */
+/** Sends the action for its ready messages and stores the result. Runs under the account's lock. */
 async function dispatchAction(context: MailContext, actionId: number): Promise<void> {
   const { db } = context;
   // The user may have cancelled the action, or part of it, until now.
   const claimed = await db.transaction(async (tx) => {
     const action = await findPendingAction(tx, actionId);
     await setPendingActionFields(tx, actionId, { isDispatched: true });
-    return action && { action, messageIds: await listActionMessageIds(tx, actionId) };
+    return action && { action, ...(await partitionActionMessages(tx, action)) };
   });
   if (!claimed) return;
 
-  const { action, messageIds } = claimed;
+  const { action, readyIds: messageIds, hasBlockedMessages } = claimed;
   const { accountId, payload, isDispatched: isRetry } = action;
   const accountMailboxes = await loadAccountMailboxes(db, accountId);
   const dispatch = { accountMailboxes, messageIds, isRetry };
@@ -73,7 +72,13 @@ async function dispatchAction(context: MailContext, actionId: number): Promise<v
 
   await db.transaction(async (tx) => {
     await commit(tx);
-    await deletePendingAction(tx, actionId);
+    if (hasBlockedMessages) {
+      const sentLinks = messageIds.map((messageId) => ({ actionId, messageId }));
+      await unlinkMessages(tx, sentLinks);
+      await setPendingActionFields(tx, actionId, { isDispatched: false, attempts: 0 });
+    } else {
+      await deletePendingAction(tx, actionId);
+    }
     await refreshMessages(tx, accountId, messageIds);
   });
 }

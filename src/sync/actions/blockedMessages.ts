@@ -1,0 +1,29 @@
+import type { Queryable } from '@/db/database';
+import { listMessageIdsWithoutBody } from '@/db/messages';
+import { listActionMessageIds } from '@/db/pendingActions';
+import type { PendingAction } from '@/db/schema/pendingActions';
+
+async function listBlockedMessageIds(
+  db: Queryable,
+  action: PendingAction,
+  messageIds: string[],
+): Promise<string[]> {
+  // A deleted message stays readable in Trash, so its download comes first.
+  if (action.payload.kind === 'DELETE_FROM_POP_SERVER') {
+    return listMessageIdsWithoutBody(db, messageIds);
+  }
+  return [];
+}
+
+/** Separates the messages for which `action` can be sent now from those that stay queued. */
+export async function partitionActionMessages(
+  db: Queryable,
+  action: PendingAction,
+): Promise<{ readyIds: string[]; hasBlockedMessages: boolean }> {
+  const messageIds = await listActionMessageIds(db, action.id);
+  const blockedIds = new Set(await listBlockedMessageIds(db, action, messageIds));
+  return {
+    readyIds: messageIds.filter((id) => !blockedIds.has(id)),
+    hasBlockedMessages: blockedIds.size > 0,
+  };
+}
