@@ -1,6 +1,7 @@
 import type { Queryable } from '@/db/database';
+import { listUnresolvedOfMessages } from '@/db/locations';
 import { listMessageIdsWithoutBody } from '@/db/messages';
-import { listActionMessageIds } from '@/db/pendingActions';
+import { listActionMessageIds, listActionsByMessage } from '@/db/pendingActions';
 import type { PendingAction } from '@/db/schema/pendingActions';
 
 async function listBlockedMessageIds(
@@ -12,7 +13,16 @@ async function listBlockedMessageIds(
   if (action.payload.kind === 'DELETE_FROM_POP_SERVER') {
     return listMessageIdsWithoutBody(db, messageIds);
   }
-  return [];
+  // A local Sent copy has no UID until a sync reports the server's copy.
+  const localCopyIds = (await listUnresolvedOfMessages(db, messageIds))
+    .filter((location) => location.isLocalCopy)
+    .map((location) => location.messageId);
+  // Once it has a UID, the actions that were skipped for it must be sent first.
+  const actionsByMessage = await listActionsByMessage(db, messageIds);
+  const idsWithEarlierAction = messageIds.filter((id) =>
+    actionsByMessage.get(id)?.some(({ actionId }) => actionId < action.id),
+  );
+  return [...localCopyIds, ...idsWithEarlierAction];
 }
 
 /** Separates the messages for which `action` can be sent now from those that stay queued. */

@@ -161,8 +161,7 @@ export async function dispatchMessageChange(
 ): Promise<Commit> {
   const { account, layout } = accountMailboxes;
   if ('mailboxId' in change) getActionMailbox(accountMailboxes, change.mailboxId);
-  const missing = await listMissingUids(context.db, layout, change, messageIds);
-  const cleared = missing.find((location) => !location.isLocalCopy);
+  const [cleared] = await listMissingUids(context.db, layout, change, messageIds);
   if (cleared) throw createUidValidityError(cleared.mailboxId);
 
   const locationsByMessage = await listLocationsByMessage(context.db, messageIds);
@@ -173,9 +172,7 @@ export async function dispatchMessageChange(
   // Without an operation the server is unchanged, unless an earlier attempt reached it.
   const sentIds = batches.flatMap((batch) => batch.copies.map((copy) => copy.messageId));
   const wasMovedBefore = isRetry && change.kind === 'MOVE';
-  const confirmedIds = wasMovedBefore
-    ? messageIds
-    : [...sentIds, ...missing.map((m) => m.messageId)];
+  const confirmedIds = wasMovedBefore ? messageIds : sentIds;
 
   return async (tx) => {
     const stateById = new Map((await listMessageStates(tx, confirmedIds)).map((m) => [m.id, m]));
