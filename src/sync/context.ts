@@ -47,6 +47,8 @@ export interface MailContext {
   revertNotices: Emitter<RevertNotice>;
   /** By account id, while a sync that takes several pages runs. */
   syncProgress: StoreApi<Record<string, SyncProgress | undefined>>;
+  /** By account id. A change shows that a response requested without the lock may be stale. */
+  confirmedActionCounts: Map<string, number>;
   /** Runs the operations that share `key` one at a time. Sync and flush use the account id. */
   runExclusive<Result>(key: string, operation: () => Promise<Result>): Promise<Result>;
 }
@@ -65,6 +67,7 @@ export function createMailContext(
     syncRequests: createEmitter(),
     revertNotices: createEmitter(),
     syncProgress: createStore(() => ({})),
+    confirmedActionCounts: new Map(),
     runExclusive: (key, operation) => {
       const mutex = mutexes.get(key) ?? new Mutex();
       mutexes.set(key, mutex);

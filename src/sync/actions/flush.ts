@@ -53,7 +53,7 @@ export async function findNextAction(
 
 /** Sends the action for its ready messages and stores the result. Runs under the account's lock. */
 async function dispatchAction(context: MailContext, actionId: number): Promise<void> {
-  const { db } = context;
+  const { db, confirmedActionCounts } = context;
   // The user may have cancelled the action, or part of it, until now.
   const claimed = await db.transaction(async (tx) => {
     const action = await findPendingAction(tx, actionId);
@@ -81,6 +81,7 @@ async function dispatchAction(context: MailContext, actionId: number): Promise<v
     }
     await refreshMessages(tx, accountId, messageIds);
   });
+  confirmedActionCounts.set(accountId, (confirmedActionCounts.get(accountId) ?? 0) + 1);
 }
 
 async function attemptAction(context: MailContext, action: PendingAction): Promise<void> {

@@ -53,23 +53,31 @@ async function fetchNextPage(
   search: MailboxSearch,
 ): Promise<Partial<MailboxSearch>> {
   const { mailbox } = search;
-  const { uidValidity, messages, nextBeforeUid } = await withAuthorization(
-    context,
-    mailbox.accountId,
-    (headers) =>
+  const { accountId } = mailbox;
+  const requestPage = () =>
+    withAuthorization(context, accountId, (headers) =>
       requestSearch(context.gateway, headers, {
         mailbox: mailbox.path,
         criteria: buildCriteria(query),
         beforeUid: search.nextBeforeUid,
         limit: SERVER_PAGE_SIZE,
       }),
-  );
-  const pageIds = await storeServerSummaries(context, mailbox.id, uidValidity, messages);
-  return {
-    status: nextBeforeUid === null ? 'complete' : 'paused',
-    nextBeforeUid,
-    messageIds: [...search.messageIds, ...pageIds],
-  };
+    );
+
+  // A search can be slow, so it runs without the account's lock. If an action is confirmed
+  // meanwhile, the response would restore the earlier state and is requested again under the lock.
+  const initialActionCount = context.confirmedActionCounts.get(accountId);
+  const response = await requestPage();
+  return context.runExclusive(accountId, async () => {
+    const isStale = context.confirmedActionCounts.get(accountId) !== initialActionCount;
+    const { uidValidity, messages, nextBeforeUid } = isStale ? await requestPage() : response;
+    const pageIds = await storeServerSummaries(context, mailbox.id, uidValidity, messages);
+    return {
+      status: nextBeforeUid === null ? 'complete' : 'paused',
+      nextBeforeUid,
+      messageIds: [...search.messageIds, ...pageIds],
+    };
+  });
 }
 
 export function createServerSearch(
