@@ -17,4 +17,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 84 }),
 }));
 
+// An animation that ends on a real timer would update its component outside act().
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  const withTiming = (value, config, callback) =>
+    reanimated.withTiming(value, { ...config, duration: 0 }, callback);
+  return { __esModule: true, ...reanimated, withTiming };
+});
+
 require('react-native-reanimated').setUpTests();
