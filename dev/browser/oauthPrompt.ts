@@ -7,13 +7,13 @@ const CLOSE_POLL_INTERVAL_MS = 250;
 /** Resolves to null if the user denies access or closes `popup`. */
 function waitForAuthorizationCode(popup: Window): Promise<string | null> {
   return new Promise((resolve) => {
-    const closePoll = setInterval(() => popup.closed && finish(null), CLOSE_POLL_INTERVAL_MS);
+    const closePoll = setInterval(() => popup.closed && finishPrompt(null), CLOSE_POLL_INTERVAL_MS);
 
     function handleMessage(event: MessageEvent<{ code: string | null }>): void {
-      if (event.source === popup) finish(event.data.code);
+      if (event.source === popup) finishPrompt(event.data.code);
     }
 
-    function finish(code: string | null): void {
+    function finishPrompt(code: string | null): void {
       clearInterval(closePoll);
       window.removeEventListener('message', handleMessage);
       popup.close();

@@ -12,12 +12,12 @@ export async function findFreePort(): Promise<number> {
 export function isPortOpen(port: number, host = '127.0.0.1'): Promise<boolean> {
   return new Promise((resolve) => {
     const socket = connect({ port, host, timeout: 2_000 });
-    function finish(isOpen: boolean): void {
+    function finishProbe(isOpen: boolean): void {
       socket.destroy();
       resolve(isOpen);
     }
-    socket.on('connect', () => finish(true));
-    socket.on('error', () => finish(false));
-    socket.on('timeout', () => finish(false));
+    socket.on('connect', () => finishProbe(true));
+    socket.on('error', () => finishProbe(false));
+    socket.on('timeout', () => finishProbe(false));
   });
 }

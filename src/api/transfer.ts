@@ -18,15 +18,15 @@ export async function runTransfer(
   { signal, onProgress, getExtraTimeoutMs }: TransferControls,
 ): Promise<string> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  let cancelTimeout = clock.schedule(abort, REQUEST_TIMEOUT_MS);
-  if (signal?.aborted) abort();
-  signal?.addEventListener('abort', abort);
+  const abortTransfer = (): void => controller.abort();
+  let cancelTimeout = clock.schedule(abortTransfer, REQUEST_TIMEOUT_MS);
+  if (signal?.aborted) abortTransfer();
+  signal?.addEventListener('abort', abortTransfer);
 
   function reportProgress(transferredBytes: number): void {
     cancelTimeout();
     const timeoutMs = REQUEST_TIMEOUT_MS + (getExtraTimeoutMs?.(transferredBytes) ?? 0);
-    cancelTimeout = clock.schedule(abort, timeoutMs);
+    cancelTimeout = clock.schedule(abortTransfer, timeoutMs);
     onProgress?.(transferredBytes);
   }
 
@@ -37,7 +37,7 @@ export async function runTransfer(
     })
     .finally(() => {
       cancelTimeout();
-      signal?.removeEventListener('abort', abort);
+      signal?.removeEventListener('abort', abortTransfer);
     });
   if (status !== 200) throw parseErrorResponse(status, body);
   return body;

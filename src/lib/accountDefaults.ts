@@ -1,13 +1,13 @@
 const ACCOUNT_COLOR_COUNT = 8;
 
-function capitalize(text: string): string {
+function capitalizeWord(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** Names an account after its domain ("Harbor"), or its local part if that name is taken. */
 export function suggestShortName(email: string, usedNames: string[]): string {
   const [localPart = '', domain = ''] = email.split('@');
-  const candidates = [capitalize(domain.split('.')[0] ?? ''), capitalize(localPart)];
+  const candidates = [capitalizeWord(domain.split('.')[0] ?? ''), capitalizeWord(localPart)];
   return candidates.find((name) => name && !usedNames.includes(name)) ?? email;
 }
 

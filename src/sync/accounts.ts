@@ -63,7 +63,7 @@ async function insertInitialMailboxes(
   tx: Queryable,
   account: Account,
 ): Promise<void> {
-  const insert = (role: MailboxRole, path: string, displayName: string, isLocal: boolean) =>
+  const addMailbox = (role: MailboxRole, path: string, displayName: string, isLocal: boolean) =>
     insertMailbox(tx, {
       id: services.createUuid(),
       accountId: account.id,
@@ -72,9 +72,9 @@ async function insertInitialMailboxes(
       displayName,
       isLocal,
     });
-  await insert('INBOX', INBOX_PATH, 'Inbox', false);
+  await addMailbox('INBOX', INBOX_PATH, 'Inbox', false);
   if (account.protocol !== 'POP') return;
-  for (const [role, name] of POP_LOCAL_MAILBOXES) await insert(role, name, name, true);
+  for (const [role, name] of POP_LOCAL_MAILBOXES) await addMailbox(role, name, name, true);
 }
 
 function emitAccountChange(context: MailContext): void {

@@ -30,7 +30,7 @@ it('ends with the phone and the server in agreement and no message lost', async 
     const simulation = await createSimulation(options);
 
     for (const step of stepList) await simulation.runStep(step);
-    await simulation.settle();
+    await simulation.runUntilIdle();
 
     const serverState = simulation.describeServer();
     expect(serverState.filter(({ paths }) => paths.length === 0)).toEqual([]);
@@ -51,7 +51,7 @@ it('brings the server to what the user last saw, unless an action was reverted',
       await simulation.runStep(step);
       if (step.type === 'act' || step.type === 'undo') expected = await simulation.describePhone();
     }
-    await simulation.settle();
+    await simulation.runUntilIdle();
 
     expect(simulation.describeServer()).toEqual(expected);
   });
@@ -78,7 +78,7 @@ describe('POP', () => {
         if (step.type === 'act' || step.type === 'undo')
           expected = await simulation.describePhone();
       }
-      await simulation.settle();
+      await simulation.runUntilIdle();
 
       expect(await simulation.describePhone()).toEqual(expect.arrayContaining(expected));
     });
@@ -90,7 +90,7 @@ describe('POP', () => {
       const simulation = await createSimulation({ kind: 'pop' });
 
       for (const step of stepList) await simulation.runStep(step);
-      await simulation.settle();
+      await simulation.runUntilIdle();
 
       const storedHeaders = (await simulation.describePhone()).map(({ header }) => header);
       for (const { header } of simulation.describeServer().filter((m) => m.paths.length > 0)) {
@@ -111,7 +111,7 @@ describe('POP', () => {
         const trashed = (await simulation.describePhone()).filter((m) => m.paths.includes('Trash'));
         trashedHeaders.push(...trashed.map(({ header }) => header));
       }
-      await simulation.settle();
+      await simulation.runUntilIdle();
 
       const deleted = simulation.describeServer().filter(({ paths }) => paths.length === 0);
       expect(trashedHeaders).toEqual(expect.arrayContaining(deleted.map(({ header }) => header)));

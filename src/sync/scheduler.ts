@@ -111,15 +111,15 @@ function startScheduler(context: MailContext): Unsubscribe {
     }
   }
 
-  function resume(isResumed: boolean): void {
+  function resumeSync(isResumed: boolean): void {
     if (!isResumed) return;
     runInBackground(fetchAllAccounts());
     runInBackground(scheduleFlushes());
   }
 
   const subscriptions = [
-    services.isForeground.subscribe(resume),
-    services.isOnline.subscribe(resume),
+    services.isForeground.subscribe(resumeSync),
+    services.isOnline.subscribe(resumeSync),
     // Offline, lists also show the rows that were waiting for another account's older mail.
     services.isOnline.subscribe(() => context.changes.emit('mail')),
     context.syncRequests.subscribe(fetchAccount),
@@ -129,7 +129,7 @@ function startScheduler(context: MailContext): Unsubscribe {
       if (topic === 'pendingActions') runInBackground(scheduleFlushes());
     }),
   ];
-  resume(true);
+  resumeSync(true);
 
   return () => {
     timers.stop();

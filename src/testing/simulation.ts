@@ -99,7 +99,7 @@ export interface Simulation {
   harness: TestHarness;
   runStep(step: Step): Promise<void>;
   /** Ends every fault, sends the queue and syncs every mailbox. */
-  settle(): Promise<void>;
+  runUntilIdle(): Promise<void>;
   describeServer(): MessageDescription[];
   describePhone(): Promise<MessageDescription[]>;
 }
@@ -119,7 +119,7 @@ export async function createSimulation({
   const deliveredHeaders: string[] = [];
   let lastUndoable: actions.Undoable | undefined;
 
-  function deliver(inReplyTo: string | null): void {
+  function deliverMessage(inReplyTo: string | null): void {
     const messageIdHeader = `${deliveredHeaders.length}@x.test`;
     const date = minutesAgo(100 - deliveredHeaders.length);
     server.addMessage('INBOX', { messageIdHeader, inReplyTo, date });
@@ -175,7 +175,7 @@ export async function createSimulation({
         if (copy) server.removeMessage(copy.path, copy.message);
         return;
       case 'deliver':
-        return deliver(deliveredHeaders[step.index] ?? null);
+        return deliverMessage(deliveredHeaders[step.index] ?? null);
       case 'toggleSeen':
         if (copy) copy.message.seen = !copy.message.seen;
         return;
@@ -197,7 +197,7 @@ export async function createSimulation({
     }
   }
 
-  async function settle(): Promise<void> {
+  async function runUntilIdle(): Promise<void> {
     harness.gateway.clearFaults();
     harness.database.clearFault();
     harness.isOnline.setValue(true);
@@ -232,7 +232,7 @@ export async function createSimulation({
     }));
   }
 
-  for (const inReplyTo of [null, null, '0@x.test', null]) deliver(inReplyTo);
+  for (const inReplyTo of [null, null, '0@x.test', null]) deliverMessage(inReplyTo);
   await harness.sync();
-  return { harness, runStep, settle, describeServer, describePhone };
+  return { harness, runStep, runUntilIdle, describeServer, describePhone };
 }

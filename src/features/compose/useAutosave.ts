@@ -23,11 +23,11 @@ export function useAutosaver(draft: Draft): Autosaver {
   );
 
   useEffect(() => {
-    const flush = (): void => runInBackground(autosaver.flush());
-    const unsubscribe = context.services.isForeground.subscribe(flush);
+    const flushChanges = (): void => runInBackground(autosaver.flush());
+    const unsubscribe = context.services.isForeground.subscribe(flushChanges);
     return () => {
       unsubscribe();
-      flush();
+      flushChanges();
     };
   }, [autosaver, context]);
 

@@ -51,7 +51,7 @@ export function useCloseDraft(
     onClose();
   }
 
-  async function close(): Promise<void> {
+  async function closeDraft(): Promise<void> {
     if (attachments.isAdding) {
       await askAndClose();
     } else if (!isStored && !isEdited(form)) {
@@ -69,7 +69,7 @@ export function useCloseDraft(
     if (isClosing.current) return;
     isClosing.current = true;
     try {
-      await close();
+      await closeDraft();
     } catch (error) {
       showToast(SAVE_FAILURE_TOAST);
       throw error;

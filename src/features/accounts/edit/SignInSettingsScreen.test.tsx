@@ -32,7 +32,7 @@ async function renderSignInSettings(authType: Account['authType'] = 'PASSWORD') 
   return { harness, server, account, getStoredAccount };
 }
 
-async function submit(textByLabel: Record<string, string> = {}) {
+async function submitForm(textByLabel: Record<string, string> = {}) {
   for (const [label, text] of Object.entries(textByLabel)) {
     fireEvent.changeText(screen.getByLabelText(label), text);
   }
@@ -43,7 +43,7 @@ async function submit(textByLabel: Record<string, string> = {}) {
 it('saves a new port with the stored password', async () => {
   const { getStoredAccount } = await renderSignInSettings();
 
-  await submit({ 'Incoming port': '1993' });
+  await submitForm({ 'Incoming port': '1993' });
 
   await screen.findByText('Work is connected');
   expect((await getStoredAccount()).incomingPort).toBe(1993);
@@ -53,7 +53,7 @@ it('keeps the old settings when the new ones fail', async () => {
   const { server, account, getStoredAccount } = await renderSignInSettings();
   server.failure = 'host_unreachable';
 
-  await submit({ 'Incoming port': '1993' });
+  await submitForm({ 'Incoming port': '1993' });
 
   await screen.findByText('Incoming login failed');
   expect((await getStoredAccount()).incomingPort).toBe(account.incomingPort);
@@ -64,7 +64,7 @@ it.each(['Incoming server', 'Outgoing server'])(
   async (label) => {
     const { harness } = await renderSignInSettings();
 
-    await submit({ [label]: 'mail.other.test' });
+    await submitForm({ [label]: 'mail.other.test' });
 
     await screen.findByText('Enter your password for the changed server.');
     expect(harness.gateway.listRequests(LOGIN_ROUTE)).toEqual([]);
@@ -74,7 +74,7 @@ it.each(['Incoming server', 'Outgoing server'])(
 it('clears the provider when the incoming host leaves its domain', async () => {
   const { server, getStoredAccount } = await renderSignInSettings();
 
-  await submit({ 'Incoming server': 'mail.other.test', Password: server.password });
+  await submitForm({ 'Incoming server': 'mail.other.test', Password: server.password });
 
   await screen.findByText('Work is connected');
   expect((await getStoredAccount()).providerId).toBeNull();
@@ -83,7 +83,7 @@ it('clears the provider when the incoming host leaves its domain', async () => {
 it('does not send an OAuth token to another domain', async () => {
   const { harness } = await renderSignInSettings('OAUTH');
 
-  await submit({ 'Outgoing server': 'mail.other.test' });
+  await submitForm({ 'Outgoing server': 'mail.other.test' });
 
   await screen.findByText(/your provider’s own servers/);
   expect(harness.gateway.listRequests(LOGIN_ROUTE)).toEqual([]);
@@ -93,10 +93,10 @@ it('signs in again after the stored OAuth token is rejected', async () => {
   const { harness, server, account } = await renderSignInSettings('OAUTH');
   server.password = 'new-token';
   allowOAuthSignIn(harness, account.email, 'new-token');
-  await submit();
+  await submitForm();
   await screen.findByText('Incoming login failed');
 
-  await submit();
+  await submitForm();
 
   expect(await screen.findByText('Work is connected')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ function LoadedAttachment({ attachment, uri }: AttachmentFile): ReactElement {
   const shareFile = useShareFile();
   const [isImageDamaged, setIsImageDamaged] = useState(false);
   const name = getAttachmentName(attachment);
-  const share = (): void => shareFile(uri, attachment.mimeType);
+  const shareAttachment = (): void => shareFile(uri, attachment.mimeType);
 
   function renderPreview(): ReactElement {
     if (isMessage(attachment.mimeType)) return <AttachedMessageView attachment={attachment} />;
@@ -40,7 +40,7 @@ function LoadedAttachment({ attachment, uri }: AttachmentFile): ReactElement {
         icon={FileQuestion}
         title="No preview"
         message="Another app may be able to open this file."
-        action={{ label: 'Open in…', onPress: share }}
+        action={{ label: 'Open in…', onPress: shareAttachment }}
       />
     );
   }
@@ -49,7 +49,7 @@ function LoadedAttachment({ attachment, uri }: AttachmentFile): ReactElement {
     <Screen>
       <ScreenHeader
         onClose={goBack}
-        trailing={<IconButton icon={Share} label="Share" onPress={share} />}
+        trailing={<IconButton icon={Share} label="Share" onPress={shareAttachment} />}
       >
         <Text role="heading" weight="heavy" align="center" numberOfLines={1} ellipsizeMode="middle">
           {name}

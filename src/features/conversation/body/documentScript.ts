@@ -24,8 +24,8 @@ const ADAPT_COLORS = `
     for (const { element, textColor, background } of styles) {
       if (textColor.brightness < 0.55) {
         const isGray = Math.max(...textColor.channels) - Math.min(...textColor.channels) < 40;
-        const lighten = (channel) => (isGray ? Math.max(245 - channel, 160) : 150 + channel * 0.41);
-        element.style.setProperty('color', 'rgb(' + textColor.channels.map(lighten) + ')', 'important');
+        const lightenChannel = (channel) => (isGray ? Math.max(245 - channel, 160) : 150 + channel * 0.41);
+        element.style.setProperty('color', 'rgb(' + textColor.channels.map(lightenChannel) + ')', 'important');
       }
       if (background.alpha > 0.5 && background.brightness > 0.4) {
         const alpha = background.brightness > 0.97 ? 0 : 0.2;
@@ -47,7 +47,7 @@ const FIT_CONTENT = `
     content.style.width = scale < 1 ? contentWidth + 'px' : '';
     content.style.transform = scale < 1 ? 'scale(' + scale + ')' : '';
     frame.style.height = Math.ceil(content.scrollHeight * scale) + 'px';
-    post({ type: 'layout', height: document.body.offsetHeight });
+    postEvent({ type: 'layout', height: document.body.offsetHeight });
   }
 `;
 
@@ -58,20 +58,20 @@ const FIT_CONTENT = `
 export const DOCUMENT_SCRIPT = `(() => {
   const frame = document.querySelector('braid-frame');
   const content = document.querySelector('braid-content');
-  const post = (event) => window.postToApp(JSON.stringify(event));
+  const postEvent = (event) => window.postToApp(JSON.stringify(event));
   ${ADAPT_COLORS}
   ${FIT_CONTENT}
 
   function reportInteraction() {
     const isActive = visualViewport.scale > 1.01 || !document.getSelection().isCollapsed;
-    post({ type: 'interaction', isActive });
+    postEvent({ type: 'interaction', isActive });
   }
 
   function reportAnchor(name) {
     const target = document.getElementById(name) || document.getElementsByName(name)[0];
     if (!target) return;
     target.closest('details')?.setAttribute('open', '');
-    post({ type: 'anchor', offsetY: target.getBoundingClientRect().top });
+    postEvent({ type: 'anchor', offsetY: target.getBoundingClientRect().top });
   }
 
   function reportLink(event) {
@@ -80,7 +80,7 @@ export const DOCUMENT_SCRIPT = `(() => {
     event.preventDefault();
     const href = link.getAttribute('href');
     if (href.startsWith('#')) reportAnchor(href.slice(1));
-    else post({ type: 'link', url: link.href, text: link.innerText });
+    else postEvent({ type: 'link', url: link.href, text: link.innerText });
   }
 
   if (frame.hasAttribute('data-adapts-colors')) adaptColors();
